@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
@@ -21,6 +22,7 @@ export function commonPorts() {
     },
     locale: { languageTag, region: regionCode },
     system: {
+      version: String(Constants.expoConfig?.version),
       openSettings: () => Linking.openSettings(),
       reload: () => reloadAppAsync(),
       hideSplash: hide,

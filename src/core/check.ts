@@ -36,3 +36,13 @@ export function photosOfCheck(check: Check): string[] {
   const readings = check.tires.flatMap(readingsOf);
   return present(readings.map((reading) => reading.method === 'photo' && reading.photoName));
 }
+
+/** Whether there is nothing to save: no reading, condition answer or DOT code. */
+export function isEmptyCheck({ tires }: Check): boolean {
+  const findings = tires.flatMap(({ grooves, condition, dotCode }) => [
+    ...Object.values(grooves),
+    ...Object.values(condition),
+    dotCode,
+  ]);
+  return findings.every((finding) => finding === null);
+}

@@ -55,7 +55,7 @@ export interface Garage {
   deleteCheck(id: string): Promise<string[]>;
 
   wearHistory(vehicleId: string): Promise<WearHistory | null>;
-  checkIdAt(seq: number): Promise<string | null>;
+  getCheckAt(seq: number): Promise<Check | null>;
   photoNames(): Promise<string[]>;
 }
 

@@ -85,6 +85,7 @@ export interface Ports {
   haptics: { tap(): void; success(): void };
   locale: { languageTag: string; region: string | null };
   system: {
+    version: string;
     openSettings(): Promise<void>;
     reload(): Promise<void>;
     hideSplash(): void;

@@ -1,10 +1,10 @@
-import type { ComponentProps } from 'react';
+import type { ComponentPropsWithRef } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
 
-type Props = ComponentProps<typeof View> & { gap?: keyof typeof space };
+type Props = ComponentPropsWithRef<typeof View> & { gap?: keyof typeof space };
 
 export function Stack({ gap = 'sm', grow, style, ...rest }: Props & { grow?: boolean }) {
   const styles = useStyles();

@@ -1,7 +1,8 @@
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Stack } from './layout';
+import { Icon } from './icon';
+import { Card, Stack } from './layout';
 import { Caption, Text } from './text';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
@@ -22,23 +23,40 @@ function RowLabels({ label, detail }: Labels) {
 }
 
 interface LinkProps extends Labels {
-  spoken?: string;
   onPress: () => void;
-  /** Set on a row that opens in place. */
-  expanded?: boolean;
 }
 
-export function LinkRow({ spoken, onPress, expanded, ...labels }: LinkProps) {
-  const inPlace: IconName = expanded ? 'up' : 'down';
+export function LinkRow({ onPress, ...labels }: LinkProps) {
   return (
     <Touchable
-      label={spoken ?? labels.label}
-      aria-expanded={expanded}
+      label={labels.detail ? `${labels.label}, ${labels.detail}` : labels.label}
+
       onPress={onPress}
       style={styles.row}
     >
       <RowLabels {...labels} />
-      <Icon name={expanded === undefined ? 'forward' : inPlace} size={20} />
+      <Icon name="forward" size={20} />
+    </Touchable>
+  );
+}
+
+interface LinkCardProps {
+  label: string;
+  onPress: () => void;
+  leading?: ReactNode;
+  children: ReactNode;
+}
+
+export function LinkCard({ leading, children, ...link }: LinkCardProps) {
+  return (
+    <Touchable {...link}>
+      <Card style={styles.row}>
+        {leading}
+        <Stack grow gap="xs">
+          {children}
+        </Stack>
+        <Icon name="forward" size={20} />
+      </Card>
     </Touchable>
   );
 }

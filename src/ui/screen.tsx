@@ -11,12 +11,12 @@ import { size, space } from './tokens';
 type FrameProps = HeaderProps & { children?: ReactNode };
 
 /** The header over a centered column, for content that scrolls by itself or not at all. */
-export function Frame({ children, ...header }: FrameProps) {
+export function Frame({ children, inModal, ...header }: FrameProps & { inModal?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View
-      role="main"
+      role={inModal ? undefined : 'main'}
       style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View style={styles.column}>

@@ -83,9 +83,9 @@ export async function getCheck(sql: Sql, id: string): Promise<Check | null> {
   };
 }
 
-export async function checkIdAt(sql: Sql, seq: number) {
+export async function getCheckAt(sql: Sql, seq: number) {
   const [row] = await sql.getAllAsync<{ id: string }>('SELECT id FROM checks WHERE seq = ?', [seq]);
-  return row?.id ?? null;
+  return row ? getCheck(sql, row.id) : null;
 }
 
 export async function setRestarts(sql: Sql, checkId: string, positions: Position[]) {

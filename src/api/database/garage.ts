@@ -1,5 +1,5 @@
 import { GarageOpenError, type Garage } from '../../core/garage';
-import { checkIdAt, deleteCheck, getCheck, saveCheck, setRestarts } from './checks';
+import { deleteCheck, getCheck, getCheckAt, saveCheck, setRestarts } from './checks';
 import { serialize, type Sql } from './connection';
 import { migrate } from './migrations';
 import { setOdometer } from './odometers';
@@ -27,7 +27,7 @@ export async function openGarage(sql: Sql): Promise<Garage> {
     setRestarts: write(setRestarts),
     deleteCheck: write(deleteCheck),
     wearHistory: read(wearHistory),
-    checkIdAt: read(checkIdAt),
+    getCheckAt: read(getCheckAt),
     photoNames: read(photoNames),
   };
 }

@@ -38,3 +38,10 @@ export function withCopy(draft: Draft, from: Slot, to: Slot, type: VehicleType):
   const isGauge = readingAt(draft, from, type)?.method === 'gauge';
   return withEntry(draft, to, isGauge ? { typed } : { answers });
 }
+
+export function withRestarts(draft: Draft, positions: Position[], marked: Position[]): Draft {
+  return positions.reduce(
+    (next, position) => withTire(next, position, { restart: marked.includes(position) }),
+    draft,
+  );
+}

@@ -28,8 +28,13 @@ function walkFrom(draft: Draft, vehicle: Vehicle, slot: Slot): Slot[] {
 
 /** Across this tire, then on to the next open groove. Undefined when the check is complete. */
 export function slotAfter(draft: Draft, vehicle: Vehicle, slot: Slot): Slot | undefined {
-  const walk = walkFrom(draft, vehicle, slot);
-  return slot.groove === 'outer' ? walk.find((each) => isOpen(draft, vehicle, each)) : walk[0];
+  const isAhead = (each: Slot) =>
+    each.position === slot.position &&
+    GROOVES.indexOf(each.groove) > GROOVES.indexOf(slot.groove) &&
+    !entryAt(draft, each).skipped;
+  return walkFrom(draft, vehicle, slot).find(
+    (each) => isAhead(each) || isOpen(draft, vehicle, each),
+  );
 }
 
 /** The nearest groove before `slot` that has a reading. */

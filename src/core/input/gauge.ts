@@ -84,3 +84,10 @@ const ENDINGS = ['1/2', '32nds', 'ths', ...DENOMINATORS, ...MM_WORDS, ...INCH_WO
 export function isHalfTyped(typed: string, unit: DepthUnit): boolean {
   return ENDINGS.some((ending) => readGauge(typed + ending, unit).status === 'read');
 }
+
+/** Typed text as the field shows it under a unit switch, so that it still means the same depth. */
+export function textUnder(typed: { text: string; unit: DepthUnit }, switchUnit: DepthUnit): string {
+  const result = readGauge(typed.text, typed.unit);
+  const needsUnit = typed.unit !== switchUnit && result.status === 'read' && !result.writtenUnit;
+  return needsUnit ? typed.text + (typed.unit === 'mm' ? ' mm' : '/32') : typed.text;
+}

@@ -3,7 +3,14 @@ import type { Sourced } from './source';
 
 export type CoinId = keyof typeof table;
 
+/** Each reply leads to the name of an outcome, or to a second question. */
+export interface Question {
+  yes: string | Question;
+  no: string | Question;
+}
+
 interface Coin extends Sourced {
+  question: Question;
   diameterMm: number;
   /** Null for a round coin. */
   sides: number | null;
