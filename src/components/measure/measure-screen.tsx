@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+
+import type { Slot } from '../../core/draft/draft';
+import { isSameSlot, slotsOf } from '../../core/draft/progress';
+import { METHODS } from '../../core/settings';
+import { useRoom } from '../../ui/room';
+import { Screen } from '../../ui/screen';
+import { Segmented } from '../../ui/segmented';
+import { Text } from '../../ui/text';
+import { StorageWarning } from '../draft/storage-warning';
+import { WithSlot, type DraftProps } from '../draft/with-draft';
+import { routes, useBack, useParams } from '../shell/routes';
+import { useApp } from '../state/app-context';
+import { slotName } from '../words/names';
+import { useWords } from '../words/words-context';
+import { BarPanel } from './bar-panel';
+import { CoinPanel } from './coin-panel';
+import { GaugeFooter } from './gauge-footer';
+import { GaugePanel } from './gauge-panel';
+import { PhotoFooter, PhotoPanel } from './photo-panel';
+import { ProgressBar } from './progress-bar';
+import { QuestionFooter } from './question-footer';
+import { SkipFooter, SkipPanel } from './skip-panel';
+import { TreadSection } from './tread-section';
+import { useMeasuring } from './use-measuring';
+
+const TABS = [...METHODS, 'skip'] as const;
+
+/** `drawingFrom` is the height under which the tread drawing gives way to the tab's own content. */
+const PARTS = {
+  coin: { Panel: CoinPanel, Footer: QuestionFooter, drawingFrom: 740 },
+  bar: { Panel: BarPanel, Footer: QuestionFooter, drawingFrom: 740 },
+  gauge: { Panel: GaugePanel, Footer: GaugeFooter, drawingFrom: 540 },
+  photo: { Panel: PhotoPanel, Footer: PhotoFooter, drawingFrom: 640 },
+  skip: { Panel: SkipPanel, Footer: SkipFooter, drawingFrom: 480 },
+};
+const PAD_HEIGHT = 200;
+
+export const MeasureScreen = () => <WithSlot step={Measure} />;
+
+function Measure({ slot: start, ...props }: DraftProps & { slot: Slot }) {
+  const { vehicle, draft } = props;
+  const words = useWords();
+  const { t } = words;
+  const { settings } = useApp();
+  const { remedy, single } = useParams();
+  const back = useBack(single ? routes.result(vehicle.id) : routes.picker(vehicle.id));
+  const onFinish = single ? back.onPress : () => router.replace(routes.result(vehicle.id));
+  const measuring = useMeasuring(props, { start, remedy, single, onFinish });
+  const { slot, tab } = measuring;
+  const { Panel, Footer, drawingFrom } = PARTS[tab];
+  const slots = slotsOf(draft, vehicle);
+  const done = slots.findIndex((each) => isSameSlot(each, slot)) + 1;
+  const room = useRoom();
+  const hasPad = tab === 'gauge' && words.unit === '32nds' && !room.keyboardUp;
+
+  return (
+    <Screen
+      title={slotName(words, slot, vehicle.type)}
+      back={back}
+      action={<Text preset="label">{t('picker.progress', { done, total: slots.length })}</Text>}
+      footer={<Footer {...measuring} />}
+      keyboardClearance={Math.min(240, room.height - 130)}
+    >
+      <ProgressBar {...measuring} slots={slots} />
+      {room.height >= drawingFrom + (hasPad ? PAD_HEIGHT : 0) && <TreadSection {...measuring} />}
+      <Segmented
+        tabs
+        label={t('method.label')}
+        options={TABS}
+        labelOf={(each) => t(`method.${each}`)}
+        value={tab}
+        onChange={(next) => {
+          measuring.change({ tab: next });
+          if (next !== 'skip') settings.remember({ lastMethod: next });
+        }}
+      />
+      <Panel {...measuring} />
+      <StorageWarning />
+    </Screen>
+  );
+}
