@@ -1,0 +1,11 @@
+const { name, slug, scheme, version, web } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  platforms: ['web'],
+  web: { ...web, favicon: require.resolve(`../${web.favicon}`) },
+  extra: { router: { sitemap: false } },
+};
