@@ -12,6 +12,7 @@ export function List<T>(props: FlashListProps<T>) {
     <FlashList
       contentContainerStyle={PADDING}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       maintainVisibleContentPosition={FROM_THE_TOP}
       {...props}
     />

@@ -53,7 +53,9 @@ export function Screen({ footer, trailer, keyboardClearance = 120, children, ...
     if (!content.current) return;
     target.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
   }, []);
-  const actions = footer ? <View style={styles.footer}>{footer}</View> : null;
+  const actions = footer ? (
+    <View style={[styles.footer, pinned && styles.pinned]}>{footer}</View>
+  ) : null;
   return (
     <Frame {...header}>
       <KeyboardAwareScrollView
@@ -77,6 +79,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: size.column },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  pinned: { borderTopWidth: 1, borderColor: colors.sunken },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

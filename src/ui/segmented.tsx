@@ -27,7 +27,7 @@ export function Segmented<T>({
   disabled,
 }: Props<T>) {
   const styles = useStyles();
-  const { narrow } = useTheme();
+  const { narrow, largeText } = useTheme();
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -41,7 +41,7 @@ export function Segmented<T>({
               : { role: 'radio', 'aria-checked': chosen })}
             disabled={disabled}
             onPress={() => onChange(option)}
-            style={[styles.option, !tabs && styles.roomy, chosen && styles.chosen]}
+            style={[styles.option, (!tabs || largeText) && styles.roomy, chosen && styles.chosen]}
           >
             <Text
               preset={tabs && narrow ? 'tag' : 'label'}

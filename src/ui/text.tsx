@@ -44,7 +44,9 @@ export function Text({ preset = 'body', color = 'ink', align, style, ...rest }: 
 export const Heading = (props: Props) => (
   <Text preset="heading" role="heading" aria-level={2} {...props} />
 );
-export const Title = (props: Props) => <Text preset="title" role="heading" {...props} />;
+export const Title = (props: Props) => (
+  <Text preset="title" role="heading" aria-level={1} {...props} />
+);
 export const Caption = (props: Props) => <Text preset="small" color="muted" {...props} />;
 
 const styles = StyleSheet.create({

@@ -22,7 +22,7 @@ export function DiscardButton({
       title={t('draft.discardTitle')}
       text={t('draft.discardText')}
       onConfirm={async () => {
-        await drafts.remove(vehicleId);
+        await drafts.discard(vehicleId);
         router.dismissTo(routes.vehicle(vehicleId));
       }}
     />

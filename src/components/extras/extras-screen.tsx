@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Caption, Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { WithSlot, type DraftProps } from '../draft/with-draft';
 import { routes, useBack } from '../shell/routes';
 import { tireList, tireName } from '../words/names';
@@ -23,6 +24,7 @@ export const ExtrasScreen = () => <WithSlot step={Extras} />;
 function Extras({ vehicle, draft, edit, slot }: DraftProps & { slot: Slot }) {
   const words = useWords();
   const { t } = words;
+  const { largeText } = useTheme();
   const back = useBack(routes.picker(vehicle.id));
   const [tries, setTries] = useState(0);
   const { condition, dotText } = tireAt(draft, slot.position);
@@ -41,7 +43,7 @@ function Extras({ vehicle, draft, edit, slot }: DraftProps & { slot: Slot }) {
       <Caption>{t('extras.hint')}</Caption>
       <Card>
         {CONDITIONS.map((question) => (
-          <Row key={question} spread>
+          <Row key={question} spread wrap={largeText}>
             <Text preset="label">{t(`extras.${question}`)}</Text>
             <Segmented
               label={t(`extras.${question}`)}

@@ -30,8 +30,10 @@ export const Trends = memo(function Trends({
     const { recommendedNm } = history.lines;
     return { position, unit, recommendedNm, trend: trendOf(entries, recommendedNm) };
   });
-  if (!cards || cards.every(({ trend }) => trend.status === 'none'))
-    return <Notice text={t('trend.needsTwo')} />;
+  if (!cards || cards.every(({ trend }) => trend.status === 'none')) {
+    const begun = cards?.some(({ trend }) => trend.status === 'none' && trend.usablePoints > 0);
+    return <Notice text={t(begun ? 'trend.needsOne' : 'trend.needsTwo')} />;
+  }
   return (
     <>
       {cards.map((card) => (

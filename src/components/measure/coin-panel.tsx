@@ -3,6 +3,7 @@ import { Caption, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { coinInGroovePicture } from '../drawings/coin';
 import { coinFacts } from '../words/coin';
+import { sentences } from '../words/words';
 import { useWords } from '../words/words-context';
 import { Answers } from './answers';
 import { isAsking } from './asking';
@@ -24,7 +25,7 @@ export function CoinPanel(measuring: Measuring) {
       {isAsking(measuring) ? (
         <>
           <Drawing picture={coinInGroovePicture(coin, colors)} label={label} />
-          <Text>{t(`coins.${coin}.how`)}</Text>
+          <Text>{sentences(t(`coins.${coin}.how`), t('coin.key'))}</Text>
         </>
       ) : (
         <Answers {...measuring} />

@@ -7,7 +7,6 @@ import { Card, Row } from '../../ui/layout';
 import { Live } from '../../ui/live';
 import { useRoom } from '../../ui/room';
 import { Caption, Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
 import { size, space } from '../../ui/tokens';
 import { VerdictChip } from '../verdict/chips';
 import { Remedies } from '../verdict/remedies';
@@ -18,9 +17,6 @@ import { grooveName } from '../words/names';
 import { capitalized, sentences, spoken } from '../words/words';
 import { useWords } from '../words/words-context';
 import type { Measuring } from './use-measuring';
-
-/** The height under which the ruler gives way, so that the field and Next stay in view. */
-const RULER_FROM = 440;
 
 interface Props extends Measuring {
   placeholder?: string;
@@ -33,8 +29,7 @@ export function Feedback({ placeholder, showsPrevious, ...measuring }: Props) {
   const { draft, basis, previous } = measuring;
   const words = useWords();
   const { t } = words;
-  const { textScale } = useTheme();
-  const hasRuler = useRoom().height * textScale >= RULER_FROM;
+  const { cramped } = useRoom();
 
   const last =
     showsPrevious &&
@@ -79,7 +74,7 @@ export function Feedback({ placeholder, showsPrevious, ...measuring }: Props) {
           )}
         </Row>
       </Live>
-      {hasRuler && reading?.method !== 'no-figure' && (
+      {!cramped && reading?.method !== 'no-figure' && (
         <View
           accessible
           role="img"

@@ -23,7 +23,7 @@ export function GaugePanel(measuring: Measuring) {
   const words = useWords();
   const { t, unit } = words;
   const { settings } = useApp();
-  const { keyboardUp } = useRoom();
+  const { keyboardUp, cramped } = useRoom();
   const field = useRef<TextInput>(null);
   const { typed } = entryAt(draft, slot);
   const text = typed ? textUnder(typed, unit) : '';
@@ -60,7 +60,8 @@ export function GaugePanel(measuring: Measuring) {
         label={t('gauge.label')}
         preset="title"
         keyboardType="decimal-pad"
-        selectTextOnFocus
+        // Selection comes a moment after focus, and would swallow a quick first key press.
+        selectTextOnFocus={typed !== undefined && typed === before.typed}
         blurOnSubmit={false}
         value={text}
         onChangeText={type}
@@ -82,7 +83,7 @@ export function GaugePanel(measuring: Measuring) {
         showsPrevious={result.status === 'empty'}
         placeholder={deep ? t('gauge.unconfirmed', { depth: deep }) : t('measure.empty')}
       />
-      {!keyboardUp && <Caption>{t('gauge.how')}</Caption>}
+      {!keyboardUp && !cramped && <Caption>{t('gauge.how')}</Caption>}
       {held === 'deep' && deep && (
         <Dialog
           title={t('gauge.confirmTitle', { depth: deep })}

@@ -6,7 +6,7 @@ import { METHODS } from '../../core/settings';
 import { useRoom } from '../../ui/room';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
-import { Text } from '../../ui/text';
+import { Caption, Text } from '../../ui/text';
 import { StorageWarning } from '../draft/storage-warning';
 import { WithSlot, type DraftProps } from '../draft/with-draft';
 import { routes, useBack, useParams } from '../shell/routes';
@@ -30,11 +30,12 @@ const TABS = [...METHODS, 'skip'] as const;
 const PARTS = {
   coin: { Panel: CoinPanel, Footer: QuestionFooter, drawingFrom: 740 },
   bar: { Panel: BarPanel, Footer: QuestionFooter, drawingFrom: 740 },
-  gauge: { Panel: GaugePanel, Footer: GaugeFooter, drawingFrom: 540 },
+  gauge: { Panel: GaugePanel, Footer: GaugeFooter, drawingFrom: 610 },
   photo: { Panel: PhotoPanel, Footer: PhotoFooter, drawingFrom: 640 },
   skip: { Panel: SkipPanel, Footer: SkipFooter, drawingFrom: 480 },
 };
-const PAD_HEIGHT = 200;
+const PAD_HEIGHT = 140;
+const DRAWING_WITH_KEYBOARD_FROM = 500;
 
 export const MeasureScreen = () => <WithSlot step={Measure} />;
 
@@ -52,7 +53,9 @@ function Measure({ slot: start, ...props }: DraftProps & { slot: Slot }) {
   const slots = slotsOf(draft, vehicle);
   const done = slots.findIndex((each) => isSameSlot(each, slot)) + 1;
   const room = useRoom();
-  const hasPad = tab === 'gauge' && words.unit === '32nds' && !room.keyboardUp;
+  const padHeight = tab === 'gauge' && words.unit === '32nds' ? PAD_HEIGHT : 0;
+  const hasDrawing =
+    room.height >= (room.keyboardUp ? DRAWING_WITH_KEYBOARD_FROM : drawingFrom + padHeight);
 
   return (
     <Screen
@@ -63,7 +66,11 @@ function Measure({ slot: start, ...props }: DraftProps & { slot: Slot }) {
       keyboardClearance={Math.min(240, room.height - 130)}
     >
       <ProgressBar {...measuring} slots={slots} />
-      {room.height >= drawingFrom + (hasPad ? PAD_HEIGHT : 0) && <TreadSection {...measuring} />}
+      {hasDrawing ? (
+        <TreadSection {...measuring} />
+      ) : (
+        !room.cramped && <Caption>{t(`measure.where.${vehicle.type}.${slot.groove}`)}</Caption>
+      )}
       <Segmented
         tabs
         label={t('method.label')}

@@ -4,6 +4,7 @@ import { readingAt } from '../../core/draft/to-check';
 import { hasValue } from '../../core/reading/reading';
 import { GROOVES } from '../../core/vehicle';
 import { Drawing } from '../../ui/drawing';
+import { font } from '../../ui/fonts';
 import { Caption, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { GROOVE_PITCH, treadPicture } from '../drawings/tread';
@@ -19,7 +20,7 @@ export function TreadSection({ slot, tab, draft, basis }: Measuring) {
   const { t } = words;
   const { colors } = useTheme();
   const type = basis.vehicleType;
-  const label = t(`measure.drawing.${type}`, { groove: grooveName(words, slot.groove, type) });
+  const label = t(`measure.where.${type}.${slot.groove}`);
   return (
     <View accessible role="img" aria-label={label}>
       <Drawing picture={treadPicture(GROOVES.indexOf(slot.groove), tab === 'gauge', colors)} />
@@ -27,7 +28,12 @@ export function TreadSection({ slot, tab, draft, basis }: Measuring) {
         {GROOVES.map((groove) => {
           const reading = groove !== slot.groove && readingAt(draft, { ...slot, groove }, type);
           return (
-            <Text key={groove} preset="tag" align="center" style={styles.column}>
+            <Text
+              key={groove}
+              preset="tag"
+              align="center"
+              style={[styles.column, styles.condensed]}
+            >
               {reading && hasValue(reading) && readingTexts(words, reading, basis.lines).value}
             </Text>
           );
@@ -57,5 +63,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
   values: { position: 'absolute', top: 8, left: 0, right: 0 },
   column: { minWidth: GROOVE_PITCH },
+  condensed: { fontFamily: font.condensed },
   side: { flex: 1 },
 });

@@ -54,7 +54,7 @@ function grooveCell({ t }: Words, view: GrooveView | null) {
 
 function readings(words: Words, tires: TireView[]) {
   const row = ({ name, status, made, grooves }: TireView) => markup`<tr>
-    <td><b>${name}</b> &nbsp;${verdictWord(status)}<p>${marks(status)}</p><p class="muted">${made}</p></td>
+    <td><b class="name">${name}</b> ${verdictWord(status)}<p>${marks(status)}</p><p class="muted">${made}</p></td>
     ${grooves.map(({ view }) => grooveCell(words, view))}
   </tr>`;
   const names = tires[0]?.grooves.map(({ name }) => markup`<th>${name}</th>`);
@@ -64,10 +64,12 @@ function readings(words: Words, tires: TireView[]) {
 /** Prints each note once, after the tires that share it. */
 function notes(words: Words, { tires, flags }: CheckView) {
   const notesOf = ({ advice, doubt, notes: rest }: TireView) =>
-    present([advice, doubt?.text, doubt?.nextStep, ...rest]);
+    present([sentences(advice, doubt?.text), ...rest]);
   const byOwners = new Map<string, string>();
-  for (const note of new Set(tires.flatMap(notesOf))) {
-    const sharing = tires.filter((tire) => notesOf(tire).includes(note));
+  const ownFirst = [...new Set(tires.flatMap(notesOf))]
+    .map((note) => ({ note, sharing: tires.filter((tire) => notesOf(tire).includes(note)) }))
+    .sort((a, b) => a.sharing.length - b.sharing.length);
+  for (const { note, sharing } of ownFirst) {
     const owners =
       sharing.length === tires.length
         ? words.t('report.everyTire')

@@ -9,7 +9,6 @@ export const STYLE = markup`<style>
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { padding: 22pt 28pt; font: 8pt/1.22 Helvetica, Roboto, Arial, sans-serif; color: ${INKS.ink}; overflow-wrap: anywhere; -webkit-text-size-adjust: 100% }
-body.roomy { padding: 32pt 36pt; font-size: 9.5pt; line-height: 1.35 }
 header, .answer, .lines { display: flex; gap: 1.2em }
 header { align-items: center; margin-bottom: .7em }
 header svg { flex: none; width: 3em }
@@ -27,4 +26,11 @@ th:first-child { width: 37% }
 .muted, footer { color: ${INKS.muted} }
 .warning { color: ${INKS.danger.text} }
 footer { margin-top: .6em; padding-top: .4em; border-top: .5pt solid ${INKS.border} }
+.name { margin-right: .3em }
+body.roomy { padding: 32pt 36pt; font-size: 9.5pt; line-height: 1.35 }
+.roomy .answer > div { font-size: 1.25em }
+.roomy th:first-child { width: 26% }
+.roomy .name, .roomy .lines span { display: block }
+.roomy h3, .roomy table, .roomy footer { margin-top: 1.2em }
+.roomy > p { margin-top: .25em }
 </style>`;

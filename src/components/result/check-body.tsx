@@ -25,12 +25,16 @@ export const CheckBody = memo(function CheckBody({
   const view = useMemo(() => presentCheck(words, check), [words, check]);
   /** A new object for each tap, so that tapping the same tire again goes there again. */
   const [tapped, setTapped] = useState<{ position: Position } | null>(null);
+  const warnings = view.warnings.map((warning) => (
+    <Notice key={warning.title} tone="danger" {...warning} />
+  ));
+  // Where the tread is good, damage or age is the answer.
+  const warningsLead = view.status.verdict === 'good';
   return (
     <>
-      {view.warnings.map((warning) => (
-        <Notice key={warning.title} tone="danger" {...warning} />
-      ))}
+      {warningsLead && warnings}
       <Headline view={view} />
+      {!warningsLead && warnings}
       <VerdictDiagram
         tires={view.tires.map(({ assessment, depth }) => ({ ...assessment, depth }))}
         onPress={(position) => setTapped({ position })}

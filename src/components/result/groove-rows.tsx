@@ -13,7 +13,7 @@ import { spoken } from '../words/words';
 import { useWords } from '../words/words-context';
 
 const NAME_WIDTH = 48;
-const CHARACTER_WIDTH = 9.5;
+const CHARACTER_WIDTH = 8.5;
 
 interface Props {
   basis: Basis;

@@ -36,6 +36,7 @@ export const TireCard = memo(function TireCard({ check, tire, editable, summons 
   }, [summons, scrollTo]);
 
   const { position, name, doubt } = tire;
+  const hasDetails = editable || tire.status.verdict !== null;
   const remeasure = (groove: Groove, remedy?: Remedy) =>
     router.navigate(routes.remeasure(check.vehicleId, { position, groove }, remedy));
   return (
@@ -44,7 +45,7 @@ export const TireCard = memo(function TireCard({ check, tire, editable, summons 
         <Heading preset="strong">{name}</Heading>
         <StatusChips status={tire.status} />
       </Row>
-      {(editable || tire.status.verdict) && (
+      {hasDetails && (
         <GrooveRows
           basis={check}
           grooves={tire.grooves}
@@ -60,26 +61,28 @@ export const TireCard = memo(function TireCard({ check, tire, editable, summons 
         />
       )}
       {[...tire.notes, tire.made].map((note) => note && <Caption key={note}>{note}</Caption>)}
-      <Row spread>
-        {tire.status.verdict && (
-          <Button
-            kind="quiet"
-            icon={explained ? 'up' : 'down'}
-            label={t('why.title')}
-            spoken={t('why.spoken', { tire: name })}
-            aria-expanded={explained}
-            onPress={() => setExplained(!explained)}
-          />
-        )}
-        {editable && (
-          <Button
-            kind="quiet"
-            label={t('extras.title')}
-            spoken={t('extras.spoken', { tire: name })}
-            onPress={() => router.navigate(routes.extras(check.vehicleId, position))}
-          />
-        )}
-      </Row>
+      {hasDetails && (
+        <Row spread>
+          {tire.status.verdict && (
+            <Button
+              kind="quiet"
+              icon={explained ? 'up' : 'down'}
+              label={t('why.title')}
+              spoken={t('why.spoken', { tire: name })}
+              aria-expanded={explained}
+              onPress={() => setExplained(!explained)}
+            />
+          )}
+          {editable && (
+            <Button
+              kind="quiet"
+              label={t('extras.title')}
+              spoken={t('extras.spoken', { tire: name })}
+              onPress={() => router.navigate(routes.extras(check.vehicleId, position))}
+            />
+          )}
+        </Row>
+      )}
       {explained && <Why tire={tire.assessment} basis={check} />}
     </Card>
   );

@@ -7,6 +7,7 @@ import { Divider, Row } from '../../ui/layout';
 import { Failure } from '../../ui/notice';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { Heading } from '../../ui/text';
 import { AdBanner } from '../ads/ad-banner';
 import { RestartRow } from '../history/restart';
 import { OdometerDialog } from '../odometer/odometer-dialog';
@@ -74,6 +75,7 @@ function Saved({ check, vehicle }: { check: Check; vehicle: Vehicle }) {
       footer={footer}
       trailer={<AdBanner placement="saved-check" />}
     >
+      <Heading>{vehicle.name}</Heading>
       <CheckBody check={check} />
       <CheckLinks>
         <LinkRow

@@ -5,9 +5,9 @@ import { defaultSettings } from '../../core/settings';
 import { isCountryCode } from '../../core/tables/countries';
 import { Button } from '../../ui/button';
 import { Drawing } from '../../ui/drawing';
-import { Failure, Notice } from '../../ui/notice';
+import { Failure } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Heading, Text } from '../../ui/text';
+import { Caption, Heading, Text } from '../../ui/text';
 import { LOGO } from '../drawings/logo';
 import { useApp } from '../state/app-context';
 import { useAction } from '../state/use-action';
@@ -33,6 +33,7 @@ export function FirstRunScreen() {
     <>
       {tried && !settings && <Failure text={t('firstRun.chooseCountry')} />}
       {saving.failed && <Failure text={t('common.notSaved')} />}
+      <Caption>{t('app.disclaimer')}</Caption>
       <Button label={t('firstRun.start')} onPress={start} />
     </>
   );
@@ -51,7 +52,6 @@ export function FirstRunScreen() {
           onChange={(change) => setSettings({ ...settings, ...change })}
         />
       )}
-      <Notice text={t('app.disclaimer')} />
     </Screen>
   );
 }

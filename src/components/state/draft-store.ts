@@ -69,6 +69,14 @@ export async function openDraftStore(ports: Ports, report: Report) {
       const takenAt = next.tires === draft.tires ? draft.takenAt : ports.now().toISOString();
       void replace(vehicleId, [{ ...next, takenAt }]);
     },
+    /** Rejects, and keeps the draft, if it would otherwise come back at the next launch. */
+    async discard(vehicleId: string) {
+      const draft = of(vehicleId);
+      await replace(vehicleId, []);
+      if (!draft || !store.getState().writeFailed) return;
+      store.setState({ drafts: [...all(), draft] });
+      throw new Error('The draft is still stored');
+    },
     /** Deletes the draft and its photos, apart from those that a saved check has taken over. */
     remove: (vehicleId: string, keptPhotos: string[] = []) => replace(vehicleId, [], keptPhotos),
   };

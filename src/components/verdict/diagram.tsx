@@ -50,6 +50,7 @@ export function Diagram({ tires, onPress }: Props) {
     // The padding lies over the tire, so the tire is part of the button.
     const beside = {
       width: '50%' as const,
+      paddingVertical: space.xs,
       [onLeft ? 'paddingRight' : 'paddingLeft']: (VEHICLE_WIDTH / 2) * scale + space.xs,
     };
     return (

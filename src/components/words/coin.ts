@@ -13,6 +13,9 @@ export function coinFacts(words: Words, id: CoinId): string {
   );
   return sentences(
     coin.bands ? t('coin.depth', { depths: words.list(depths) }) : t('coin.noFigure'),
-    dotted(sourceText(words, coin), coin.secondary && t('lines.secondary')),
+    dotted(
+      t('common.labelled', { label: t('coin.source'), value: sourceText(words, coin) }),
+      coin.secondary && t('lines.secondary'),
+    ),
   );
 }

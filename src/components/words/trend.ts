@@ -1,7 +1,7 @@
-import type { Nm } from '../../core/depth/units';
+import { NM_PER, type Nm } from '../../core/depth/units';
 import { RATE_DISTANCE, roundDistance, type TrendEstimate } from '../../core/trend/trend';
 import type { DistanceUnit } from '../../core/vehicle';
-import { shownLine } from '../../core/verdict/shown';
+
 import { depthText, roughDepthText, withUnit } from './depths';
 import { sentences, type Words } from './words';
 
@@ -20,7 +20,10 @@ export function presentEstimate(
     last,
     points: [first = last],
   } = trend;
-  const amount = (depthNm: Nm) => words.rate(shownLine(Math.max(0, depthNm), words.unit));
+  // Tenths, unless the rate is too small to show in them.
+  const steps = rateNm < NM_PER[words.unit] / 4 ? 100 : 10;
+  const amount = (depthNm: Nm) =>
+    words.rate(Math.round((Math.max(0, depthNm) / NM_PER[words.unit]) * steps) / steps);
   const range = withUnit(
     words,
     t('depth.between', { low: amount(rateNm - rateErrorNm), high: amount(rateNm + rateErrorNm) }),

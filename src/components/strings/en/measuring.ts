@@ -58,10 +58,17 @@ export const measuring = {
       car: { first: 'Car side', last: 'Your side' },
       motorcycle: { first: 'Rider’s left', last: 'Rider’s right' },
     },
-    drawing: {
-      car: 'The tread in section, with the {{groove}} groove picked out. Inner is toward the middle of the car.',
-      motorcycle:
-        'The tread in section, with the {{groove}} groove picked out. Left and right are the rider’s.',
+    where: {
+      car: {
+        inner: 'The groove toward the middle of the car.',
+        center: 'The groove in the middle of the tread.',
+        outer: 'The groove nearest to you.',
+      },
+      motorcycle: {
+        inner: 'The groove on the rider’s left.',
+        center: 'The groove in the middle of the tread.',
+        outer: 'The groove on the rider’s right.',
+      },
     },
     next: 'Next groove',
     nextTire: 'Next tire',
@@ -140,7 +147,9 @@ export const measuring = {
     choose: 'Choose a coin',
     change: 'Change coin. Now: {{coin}}',
     drawing: 'The {{coin}} standing in a groove, with {{landmark}} picked out.',
-    depth: 'Marks about {{depths}}.',
+    key: 'Yellow marks what to look for.',
+    source: 'Source',
+    depth: 'This tests for about {{depths}}.',
     noFigure: 'Tells only whether to replace, with no mm figure.',
     unclearIgnored: 'That answer is unclear, so the earlier reading stands.',
   },
@@ -161,13 +170,13 @@ export const measuring = {
       name: '1 euro',
       landmark: 'the gold ring',
       how: 'Stand it in the groove, any way up. Look at the gold ring where it meets the tread.',
-      questions: ['Does the gold ring show at the bottom?'],
+      questions: ['Does any of the gold ring show at the bottom?'],
     },
     'gbp-20p': {
       name: 'UK 20p',
       landmark: 'the outer band',
       how: 'Stand it in the groove, any way up. Its raised outer band is wider than the legal minimum it is often said to mark.',
-      questions: ['Does the outer band show at the bottom?'],
+      questions: ['Does any of the outer band show at the bottom?'],
     },
     'jpy-5': {
       name: '5 yen',
@@ -179,7 +188,7 @@ export const measuring = {
       name: '100 yen',
       landmark: 'the 1',
       how: 'With the 100 facing you, turn it so that the 1 goes in first. This test is meant for studless winter tires, which are about half worn at its depth.',
-      questions: ['Can you see the 1?'],
+      questions: ['Can you see any of the 1?'],
     },
     'krw-100': {
       name: 'Korean 100 won',
@@ -192,7 +201,7 @@ export const measuring = {
       landmark: 'the gold ring',
       how: 'Stand it in the groove, any way up. Look at the gold ring where it meets the tread.',
       questions: [
-        'Does the gold ring show at the bottom?',
+        'Does any of the gold ring show at the bottom?',
         'Has the tread worn down to the wear bar (TWI)?',
       ],
     },
@@ -218,16 +227,16 @@ export const measuring = {
     zoomOut: 'Zoom out',
     pointToMove: 'Point to move',
     point: {
-      rimTop: { name: '1 Rim top', ask: 'Tap the top of the coin’s rim.' },
+      rimTop: { name: '1 Top', ask: 'Tap the top of the coin’s rim.' },
       rimBottom: {
-        name: '2 Rim bottom',
+        name: '2 Bottom',
         ask: 'Tap the hidden bottom of the rim. Drag until the outline fits the coin.',
       },
       grooveBottom: {
-        name: '3 Groove bottom',
+        name: '3 Groove',
         ask: 'Tap the groove bottom at the coin’s edge. For a seated coin, that is the rim bottom.',
       },
-      tread: { name: '4 Tread surface', ask: 'Tap the tread surface where it crosses the coin.' },
+      tread: { name: '4 Tread', ask: 'Tap the tread surface where it crosses the coin.' },
     },
     seated: 'It is at the rim bottom',
     adjust: 'Drag any point to adjust it.',
