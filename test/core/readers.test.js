@@ -1,5 +1,5 @@
 import { ageOn, readDotCode } from '../../src/core/input/dot-code';
-import { isHalfTyped, readGauge } from '../../src/core/input/gauge';
+import { isHalfTyped, readGauge, textUnder } from '../../src/core/input/gauge';
 import { readOdometer } from '../../src/core/input/odometer';
 import { readVehicleName } from '../../src/core/vehicle';
 
@@ -112,4 +112,14 @@ test('a vehicle name is trimmed and counted in characters', () => {
   expect(readVehicleName('🚗'.repeat(40)).status).toBe('read');
   expect(readVehicleName('x'.repeat(41)).cause).toBe('long');
   expect(readVehicleName(' \u200b ').cause).toBe('empty');
+});
+
+test.each([
+  ['5,4', 'mm', '32nds', '5,4 mm'],
+  ['3', '32nds', 'mm', '3/32'],
+  ['3', '32nds', '32nds', '3'],
+  ['4/32', 'mm', '32nds', '4/32'],
+  ['x', 'mm', '32nds', 'x'],
+])('%j typed in %s shows under the %s switch as %j', (text, unit, switchUnit, shown) => {
+  expect(textUnder({ text, unit }, switchUnit)).toBe(shown);
 });

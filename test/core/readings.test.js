@@ -1,5 +1,6 @@
 import { addAnswer, combineAnswers } from '../../src/core/reading/answers';
 import { measurePhoto } from '../../src/core/reading/photo';
+import { outcomeOf } from '../../src/core/reading/questions';
 import { checkOf } from '../support/build';
 
 const readingOf = (given) => checkOf({ FL: [given] }).tires[0].grooves.inner;
@@ -92,4 +93,20 @@ describe('the photo ruler', () => {
     expect(errorAt(0.25)).toBe(errorAt(1));
     expect(errorAt(2)).toBeGreaterThan(errorAt(1));
   });
+});
+
+test.each([
+  ['bar', [true], 'flush'],
+  ['bar', [false], 'above'],
+  ['us-penny', [true], 'shows'],
+  ['jpy-5', [false], null],
+  ['jpy-5', [false, true], 'partly'],
+  ['jpy-5', [false, false], 'covered'],
+  ['krw-100', [true], 'replace'],
+  ['krw-100', [false, true], 'keep'],
+  ['brl-1', [false], 'keep'],
+  ['brl-1', [true, true], 'replace'],
+  ['brl-1', [true, false], 'unclear'],
+])('%s with the replies %j ends in %s', (test, replies, outcome) => {
+  expect(outcomeOf(test, replies)).toBe(outcome);
 });
