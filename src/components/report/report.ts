@@ -15,7 +15,7 @@ import { markup, svg } from './html';
 import { INKS, STYLE } from './style';
 
 /** A report with no more text than this has room for larger type. */
-const ROOMY_CHARACTERS = 2200;
+const ROOMY_CHARACTERS = 1950;
 
 function verdictWord({ verdict, label }: StatusView) {
   const { text, shape } = INKS[toneOf(verdict)];
