@@ -1,4 +1,5 @@
 import { Icon, type IconName } from './icon';
+import { memoControl } from './memo-control';
 import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
 import { radius, size, space } from './tokens';
@@ -12,11 +13,19 @@ interface Props {
   kind?: 'primary' | 'secondary' | 'danger' | 'small' | 'quiet';
   icon?: IconName;
   disabled?: boolean;
+  'aria-expanded'?: boolean;
   /** Its share of the spare width in a row. */
   grow?: number;
 }
 
-export function Button({ label, spoken, kind = 'primary', icon, grow, ...rest }: Props) {
+export const Button = memoControl(function Button({
+  label,
+  spoken,
+  kind = 'primary',
+  icon,
+  grow,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const { colors, narrow } = useTheme();
   const filled = kind === 'primary' || kind === 'danger';
@@ -37,9 +46,9 @@ export function Button({ label, spoken, kind = 'primary', icon, grow, ...rest }:
       </Text>
     </Touchable>
   );
-}
+});
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
   icon,
   ...rest
 }: Pick<Props, 'label' | 'onPress'> & { icon: IconName }) {
@@ -48,7 +57,7 @@ export function IconButton({
       <Icon name={icon} />
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   base: { flexDirection: 'row', alignItems: 'center', gap: space.sm, borderRadius: radius.control },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -11,7 +12,11 @@ interface Props {
   label?: string;
 }
 
-export function Drawing({ picture: { width, height, shapes }, scale, label }: Props) {
+export const Drawing = memo(function Drawing({
+  picture: { width, height, shapes },
+  scale,
+  label,
+}: Props) {
   const svg = (
     <Svg
       aria-hidden
@@ -34,6 +39,6 @@ export function Drawing({ picture: { width, height, shapes }, scale, label }: Pr
       {svg}
     </View>
   );
-}
+});
 
 const FIXED = { flexShrink: 0 };

@@ -24,8 +24,9 @@ export function Row({
   return <View {...rest} style={[layout, style]} />;
 }
 
-export function Card({ style, ...rest }: Props) {
-  return <Stack {...rest} style={[useStyles().card, style]} />;
+export function Card({ gap = 'sm', style, ...rest }: Props) {
+  const styles = useStyles();
+  return <View {...rest} style={[styles.card, styles[gap], style]} />;
 }
 
 export const Divider = () => <View style={useStyles().divider} />;

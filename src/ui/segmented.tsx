@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Stack } from './layout';
+import { memoControl } from './memo-control';
 import { Caption, Text } from './text';
 import { themedStyles, useTheme } from './theme';
 import { radius, size, space } from './tokens';
@@ -26,36 +27,51 @@ export function Segmented<T>({
   tabs,
   disabled,
 }: Props<T>) {
-  const styles = useStyles();
-  const { narrow, largeText } = useTheme();
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const chosen = option === value;
-        return (
-          <Touchable
-            key={String(option)}
-            label={labelOf(option)}
-            {...(tabs
-              ? { role: 'tab', 'aria-selected': chosen }
-              : { role: 'radio', 'aria-checked': chosen })}
-            disabled={disabled}
-            onPress={() => onChange(option)}
-            style={[styles.option, (!tabs || largeText) && styles.roomy, chosen && styles.chosen]}
-          >
-            <Text
-              preset={tabs && narrow ? 'tag' : 'label'}
-              color={chosen ? 'ink' : 'muted'}
-              align="center"
-            >
-              {labelOf(option)}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={useStyles().track}>
+      {options.map((option) => (
+        <Option
+          key={String(option)}
+          label={labelOf(option)}
+          chosen={option === value}
+          isTab={tabs}
+          disabled={disabled}
+          onPress={() => onChange(option)}
+        />
+      ))}
     </View>
   );
 }
+
+interface OptionProps {
+  label: string;
+  chosen: boolean;
+  isTab?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+const Option = memoControl(function Option({ chosen, isTab, ...control }: OptionProps) {
+  const styles = useStyles();
+  const { narrow, largeText } = useTheme();
+  return (
+    <Touchable
+      {...control}
+      {...(isTab
+        ? { role: 'tab', 'aria-selected': chosen }
+        : { role: 'radio', 'aria-checked': chosen })}
+      style={[styles.option, (!isTab || largeText) && styles.roomy, chosen && styles.chosen]}
+    >
+      <Text
+        preset={isTab && narrow ? 'tag' : 'label'}
+        color={chosen ? 'ink' : 'muted'}
+        align="center"
+      >
+        {control.label}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** A segmented control under its label, for a form. */
 export function Choice<T>({ hint, ...control }: Props<T> & { hint?: string }) {

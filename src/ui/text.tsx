@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { font } from './fonts';
@@ -36,10 +37,16 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ preset = 'body', color = 'ink', align, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  preset = 'body',
+  color = 'ink',
+  align,
+  style,
+  ...rest
+}: Props) {
   const base = useTextProps(preset, color);
   return <NativeText {...base} {...rest} style={[base.style, align && styles[align], style]} />;
-}
+});
 
 export const Heading = (props: Props) => (
   <Text preset="heading" role="heading" aria-level={2} {...props} />

@@ -143,6 +143,6 @@ test('12: a check is measured, saved and shared offline, with no request', async
   await app.save();
   await app.sharedReport();
   expect(requests).toEqual([]);
-// Chromium itself asks for the tab's icon whenever the address changes.
-app.complaints = app.complaints.filter((text) => !text.endsWith('/favicon.ico'));
+  // Chromium itself asks for the tab's icon whenever the address changes.
+  app.complaints = app.complaints.filter((text) => !text.endsWith('/favicon.ico'));
 });

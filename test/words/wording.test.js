@@ -1,6 +1,7 @@
 import { presentCheck } from '../../src/components/words/check';
 import { coinFacts } from '../../src/components/words/coin';
 import { reasoningText } from '../../src/components/words/groove';
+import { lowestDepthText } from '../../src/components/words/tire';
 import { allRound, checkOf, in32nds } from '../support/build';
 import { plain, wordsIn } from '../support/words';
 
@@ -87,7 +88,7 @@ test.each(['krw-100', 'brl-1'])('%s never gets a figure', (coin) => {
     } = present({ FL: [`${coin}:${outcome}`] });
     const why = reasoningText(wordsIn(), tire.assessment.grooves[0], check);
     const texts = [
-      tire.depth,
+      lowestDepthText(wordsIn(), tire.assessment, check),
       tire.advice,
       tire.grooves[0].view.value,
       why,

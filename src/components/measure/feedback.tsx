@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readingAt } from '../../core/draft/to-check';
@@ -30,6 +31,7 @@ export function Feedback({ placeholder, showsPrevious, ...measuring }: Props) {
   const words = useWords();
   const { t } = words;
   const { cramped } = useRoom();
+  const lines = useMemo(() => spoken(...rulerLabels(words, basis)), [words, basis]);
 
   const last =
     showsPrevious &&
@@ -80,7 +82,7 @@ export function Feedback({ placeholder, showsPrevious, ...measuring }: Props) {
           role="img"
           aria-label={t('ruler.spoken', {
             reading: view?.range ?? t('ruler.empty'),
-            lines: spoken(...rulerLabels(words, basis)),
+            lines,
           })}
         >
           <Ruler lines={basis.lines} view={view} endNm={rulerEnd([view])} height={28} />

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
 import { withTyped } from '../../core/draft/edits';
+import { memoControl } from '../../ui/memo-control';
 import { useRoom } from '../../ui/room';
 import { Text } from '../../ui/text';
 import { themedStyles, useTheme } from '../../ui/theme';
-import { radius, size } from '../../ui/tokens';
+import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useApp } from '../state/app-context';
 import { withUnit } from '../words/depths';
@@ -15,12 +16,12 @@ import type { Measuring } from './use-measuring';
 const PAD_ROWS = [0, 6, 12].map((first) => Array.from({ length: 6 }, (_, index) => first + index));
 
 export function GaugeFooter(measuring: Measuring) {
-  const words = useWords();
+  const { t, unit } = useWords();
   const styles = useStyles();
   const { narrow } = useTheme();
   const { haptics } = useApp().ports;
   const { keyboardUp } = useRoom();
-  if (words.unit === 'mm' || keyboardUp) return <StepButtons {...measuring} alwaysNext />;
+  if (unit === 'mm' || keyboardUp) return <StepButtons {...measuring} alwaysNext />;
 
   function enter(value: number) {
     haptics.tap();
@@ -31,21 +32,12 @@ export function GaugeFooter(measuring: Measuring) {
 
   return (
     <>
-      {!narrow && <Text preset="label">{words.t('gauge.pad')}</Text>}
-      <View role="group" aria-label={words.t('gauge.pad')} style={styles.pad}>
+      {!narrow && <Text preset="label">{t('gauge.pad')}</Text>}
+      <View role="group" aria-label={t('gauge.pad')} style={styles.pad}>
         {PAD_ROWS.map((row) => (
           <View key={row[0]} style={styles.row}>
             {row.map((value) => (
-              <Touchable
-                key={value}
-                label={withUnit(words, words.number(value))}
-                onPress={() => enter(value)}
-                style={[styles.key, !narrow && styles.tall]}
-              >
-                <Text preset="heading" align="center">
-                  {words.number(value)}
-                </Text>
-              </Touchable>
+              <Key key={value} value={value} onPress={() => enter(value)} />
             ))}
           </View>
         ))}
@@ -55,9 +47,27 @@ export function GaugeFooter(measuring: Measuring) {
   );
 }
 
+const Key = memoControl(function Key({ value, onPress }: { value: number; onPress: () => void }) {
+  const words = useWords();
+  const styles = useStyles();
+  const { narrow } = useTheme();
+  const text = words.number(value);
+  return (
+    <Touchable
+      label={withUnit(words, text)}
+      onPress={onPress}
+      style={[styles.key, !narrow && styles.tall]}
+    >
+      <Text preset="heading" align="center">
+        {text}
+      </Text>
+    </Touchable>
+  );
+});
+
 const useStyles = themedStyles((colors) => ({
-  pad: { gap: 4 },
-  row: { flexDirection: 'row', gap: 4 },
+  pad: { gap: space.xs },
+  row: { flexDirection: 'row', gap: space.xs },
   key: {
     flex: 1,
     borderRadius: radius.inner,
@@ -65,5 +75,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tall: { minHeight: size.button - 4 },
+  tall: { minHeight: size.button - space.xs },
 }));

@@ -1,10 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { startTransition, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DEPTH_UNITS, NM_PER_INCH, type DepthUnit } from '../../core/depth/units';
 import { entryAt } from '../../core/draft/draft';
 import { withTyped } from '../../core/draft/edits';
-import { typedAt } from '../../core/draft/to-check';
+import { readingAt, typedAt } from '../../core/draft/to-check';
 import { isHalfTyped, textUnder } from '../../core/input/gauge';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
@@ -19,10 +20,11 @@ import { Feedback } from './feedback';
 import type { Measuring } from './use-measuring';
 
 export function GaugePanel(measuring: Measuring) {
-  const { draft, slot, before, held, edit, change, advance } = measuring;
+  const { vehicle, slot, before, held, edit, change, advance } = measuring;
   const words = useWords();
   const { t, unit } = words;
-  const { settings } = useApp();
+  const { settings, drafts } = useApp();
+  const draft = useStore(drafts.store, () => drafts.of(vehicle.id)) ?? measuring.draft;
   const { keyboardUp, cramped } = useRoom();
   const field = useRef<TextInput>(null);
   const { typed } = entryAt(draft, slot);
@@ -35,7 +37,10 @@ export function GaugePanel(measuring: Measuring) {
   }, [slot, unit, held]);
 
   function type(next: string, inUnit = unit) {
-    edit((current) => withTyped(current, slot, { text: next, unit: inUnit }));
+    // This panel follows the store at once. The rest of the screen can wait for the verdict.
+    startTransition(() =>
+      edit((current) => withTyped(current, slot, { text: next, unit: inUnit })),
+    );
     if (held) change({});
   }
 
@@ -80,6 +85,8 @@ export function GaugePanel(measuring: Measuring) {
       />
       <Feedback
         {...measuring}
+        draft={draft}
+        reading={readingAt(draft, slot, vehicle.type)}
         showsPrevious={result.status === 'empty'}
         placeholder={deep ? t('gauge.unconfirmed', { depth: deep }) : t('measure.empty')}
       />

@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import type { Slot } from '../../core/draft/draft';
 import { isSameSlot, slotsOf } from '../../core/draft/progress';
 import { METHODS } from '../../core/settings';
+import type { HeaderProps } from '../../ui/header';
 import { useRoom } from '../../ui/room';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Caption, Text } from '../../ui/text';
 import { StorageWarning } from '../draft/storage-warning';
 import { WithSlot, type DraftProps } from '../draft/with-draft';
+import { Result } from '../result/result-screen';
 import { routes, useBack, useParams } from '../shell/routes';
 import { useApp } from '../state/app-context';
 import { slotName } from '../words/names';
@@ -37,16 +40,42 @@ const PARTS = {
 const PAD_HEIGHT = 140;
 const DRAWING_WITH_KEYBOARD_FROM = 500;
 
-export const MeasureScreen = () => <WithSlot step={Measure} />;
+type StepProps = DraftProps & { slot: Slot };
 
-function Measure({ slot: start, ...props }: DraftProps & { slot: Slot }) {
+export const MeasureScreen = () => <WithSlot step={WholeCheck} />;
+export const RemeasureScreen = () => <WithSlot step={OneGroove} />;
+
+/** The result takes the last groove's place directly, which is far quicker than navigating. */
+function WholeCheck(props: StepProps) {
+  const back = useBack(routes.picker(props.vehicle.id));
+  const [finished, setFinished] = useState(useParams().finished);
+
+  function finish() {
+    setFinished(true);
+    // The address follows, so that reloading it shows the result too.
+    requestAnimationFrame(() => setTimeout(() => router.setParams({ finished: 'yes' })));
+  }
+
+  return finished ? <Result {...props} /> : <Measure {...props} back={back} onFinish={finish} />;
+}
+
+function OneGroove(props: StepProps) {
+  const back = useBack(routes.result(props.vehicle.id));
+  return <Measure {...props} single back={back} onFinish={back.onPress} />;
+}
+
+interface Props extends StepProps {
+  single?: boolean;
+  back: HeaderProps['back'];
+  onFinish: () => void;
+}
+
+function Measure({ slot: start, single = false, back, onFinish, ...props }: Props) {
   const { vehicle, draft } = props;
   const words = useWords();
   const { t } = words;
   const { settings } = useApp();
-  const { remedy, single } = useParams();
-  const back = useBack(single ? routes.result(vehicle.id) : routes.picker(vehicle.id));
-  const onFinish = single ? back.onPress : () => router.replace(routes.result(vehicle.id));
+  const { remedy } = useParams();
   const measuring = useMeasuring(props, { start, remedy, single, onFinish });
   const { slot, tab } = measuring;
   const { Panel, Footer, drawingFrom } = PARTS[tab];

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Slot } from '../../core/draft/draft';
@@ -7,22 +8,23 @@ import type { Measuring } from './use-measuring';
 
 /** A dash for each groove, grouped by tire. The header says the same in words. */
 export function ProgressBar({ slots, slot, draft, vehicle }: Measuring & { slots: Slot[] }) {
-  const styles = useStyles();
   return (
-    <View aria-hidden style={styles.bar}>
-      {slots.map((each, index) => {
-        const reached = isSameSlot(each, slot) || !isOpen(draft, vehicle, each);
-        const startsTire = index > 0 && each.groove === 'inner';
-        return (
-          <View
-            key={index}
-            style={[styles.dash, reached && styles.reached, startsTire && styles.apart]}
-          />
-        );
-      })}
+    <View aria-hidden style={useStyles().bar}>
+      {slots.map((each, index) => (
+        <Dash
+          key={index}
+          reached={isSameSlot(each, slot) || !isOpen(draft, vehicle, each)}
+          apart={index > 0 && each.groove === 'inner'}
+        />
+      ))}
     </View>
   );
 }
+
+const Dash = memo(function Dash({ reached, apart }: { reached: boolean; apart: boolean }) {
+  const styles = useStyles();
+  return <View style={[styles.dash, reached && styles.reached, apart && styles.apart]} />;
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', gap: 3 },

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readingAt } from '../../core/draft/to-check';
@@ -20,20 +21,19 @@ export function TreadSection({ slot, tab, draft, basis }: Measuring) {
   const { t } = words;
   const { colors } = useTheme();
   const type = basis.vehicleType;
+  const picture = useMemo(
+    () => treadPicture(GROOVES.indexOf(slot.groove), tab === 'gauge', colors),
+    [slot.groove, tab, colors],
+  );
   const label = t(`measure.where.${type}.${slot.groove}`);
   return (
     <View accessible role="img" aria-label={label}>
-      <Drawing picture={treadPicture(GROOVES.indexOf(slot.groove), tab === 'gauge', colors)} />
+      <Drawing picture={picture} />
       <View style={[styles.row, styles.values]}>
         {GROOVES.map((groove) => {
           const reading = groove !== slot.groove && readingAt(draft, { ...slot, groove }, type);
           return (
-            <Text
-              key={groove}
-              preset="tag"
-              align="center"
-              style={[styles.column, styles.condensed]}
-            >
+            <Text key={groove} preset="tag" align="center" style={styles.value}>
               {reading && hasValue(reading) && readingTexts(words, reading, basis.lines).value}
             </Text>
           );
@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
   values: { position: 'absolute', top: 8, left: 0, right: 0 },
   column: { minWidth: GROOVE_PITCH },
-  condensed: { fontFamily: font.condensed },
+  value: { minWidth: GROOVE_PITCH, fontFamily: font.condensed },
   side: { flex: 1 },
 });

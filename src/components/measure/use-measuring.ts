@@ -9,7 +9,7 @@ import { preferredCoin, type Method } from '../../core/settings';
 import type { CoinId } from '../../core/tables/coins';
 import type { Remedy } from '../../core/verdict/doubt';
 import type { DraftProps } from '../draft/with-draft';
-import { useSettings } from '../state/app-context';
+import { useApp, useSettings } from '../state/app-context';
 
 /** The state of the screen while it is on one groove. */
 interface Visit {
@@ -44,6 +44,7 @@ export function useMeasuring(
   { vehicle, draft, edit }: DraftProps,
   { start, remedy, single, onFinish }: Options,
 ) {
+  const { drafts } = useApp();
   const settings = useSettings();
   const date = draftDate(draft);
   const basis = useMemo(
@@ -74,7 +75,8 @@ export function useMeasuring(
   /** Applies a last edit to this groove, and moves on unless its typed value needs attention. */
   function advance(lastEdit?: (draft: Draft) => Draft) {
     if (lastEdit) edit(lastEdit);
-    const edited = lastEdit ? lastEdit(draft) : draft;
+    // The store can be a key press ahead of the screen.
+    const edited = drafts.of(vehicle.id) ?? draft;
     const typed = typedAt(edited, slot);
     const blank = !entryAt(edited, slot).skipped && !readingAt(edited, slot, vehicle.type);
     if (typed.status === 'read' && typed.confirm) return change({ tab: 'gauge', held: 'deep' });

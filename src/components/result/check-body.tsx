@@ -1,28 +1,29 @@
-import { Fragment, memo, useMemo, useState } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 
 import type { Check } from '../../core/check';
 import type { Position } from '../../core/vehicle';
-import { Card, Divider } from '../../ui/layout';
+import { Staged } from '../../ui/staged';
 import { Notice } from '../../ui/notice';
-import { Heading, Text } from '../../ui/text';
-import { LineDetails } from '../legal/line-details';
 import { VerdictDiagram } from '../verdict/diagram';
-import { presentCheck } from '../words/check';
+import { presentAnswer, type AnswerView } from '../words/check';
+import { lowestDepthText } from '../words/tire';
 import { useWords } from '../words/words-context';
+import { CheckLinks } from './check-links';
+import { Flags, LinesUsed } from './findings';
 import { Headline } from './headline';
 import { TireCard } from './tire-card';
 
-/** A check's answer and then its evidence, the same whether or not it has been saved. */
-export const CheckBody = memo(function CheckBody({
-  check,
-  editable = false,
-}: {
+interface Props {
   check: Check;
   editable?: boolean;
-}) {
+  /** Rows for what can still be changed. */
+  children: ReactNode;
+}
+
+/** A check's answer and then its evidence, the same whether or not it has been saved. */
+export function CheckBody({ check, editable = false, children }: Props) {
   const words = useWords();
-  const { t } = words;
-  const view = useMemo(() => presentCheck(words, check), [words, check]);
+  const view = useMemo(() => presentAnswer(words, check), [words, check]);
   /** A new object for each tap, so that tapping the same tire again goes there again. */
   const [tapped, setTapped] = useState<{ position: Position } | null>(null);
   const warnings = view.warnings.map((warning) => (
@@ -35,38 +36,36 @@ export const CheckBody = memo(function CheckBody({
       {warningsLead && warnings}
       <Headline view={view} />
       {!warningsLead && warnings}
-      <VerdictDiagram
-        tires={view.tires.map(({ assessment, depth }) => ({ ...assessment, depth }))}
-        onPress={(position) => setTapped({ position })}
-      />
-      {view.tires.map((tire) => (
-        <TireCard
-          key={tire.position}
-          check={check}
-          tire={tire}
-          editable={editable}
-          summons={tapped?.position === tire.position ? tapped : null}
-        />
-      ))}
-      {view.flags.length > 0 && (
-        <>
-          <Heading>{t(`flags.title.${check.vehicleType}`)}</Heading>
-          <Card>
-            {view.flags.map((flag) => (
-              <Text key={flag}>{flag}</Text>
-            ))}
-          </Card>
-        </>
-      )}
-      <Heading>{t('lines.title')}</Heading>
-      <Card gap="md" role="group" aria-label={t('lines.title')}>
-        {view.lines.map((line, index) => (
-          <Fragment key={line.label}>
-            {index > 0 && <Divider />}
-            <LineDetails line={line} />
-          </Fragment>
+      <Staged>
+        <DepthDiagram view={view} onTap={setTapped} />
+        {view.assessment.tires.map((tire) => (
+          <TireCard
+            key={tire.position}
+            check={check}
+            assessment={tire}
+            editable={editable}
+            summons={tapped?.position === tire.position ? tapped : null}
+          />
         ))}
-      </Card>
+        <Flags flags={view.assessment.flags} type={check.vehicleType} />
+        <LinesUsed basis={check} />
+        <CheckLinks>{children}</CheckLinks>
+      </Staged>
     </>
   );
+}
+
+const DepthDiagram = memo(function DepthDiagram({
+  view,
+  onTap,
+}: {
+  view: AnswerView;
+  onTap: (tap: { position: Position }) => void;
+}) {
+  const words = useWords();
+  const tires = view.assessment.tires.map((tire) => ({
+    ...tire,
+    depth: lowestDepthText(words, tire, view.check),
+  }));
+  return <VerdictDiagram tires={tires} onPress={(position) => onTap({ position })} />;
 });

@@ -1,11 +1,19 @@
+import { memo } from 'react';
+
 import { Card, Row } from '../../ui/layout';
+import { Live } from '../../ui/live';
 import { Caption, Heading, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { toneOf } from '../drawings/verdict-mark';
 import { MarkChips, MarkIcon } from '../verdict/chips';
-import type { CheckView } from '../words/check';
+import type { AnswerView } from '../words/check';
+import { spoken } from '../words/words';
 
-export function Headline({ view: { status, headline, circumstances } }: { view: CheckView }) {
+export const Headline = memo(function Headline({
+  view: { status, headline, circumstances },
+}: {
+  view: AnswerView;
+}) {
   const { colors, largeText } = useTheme();
   const tone = toneOf(status.verdict);
   const { tint } = colors[tone];
@@ -17,9 +25,11 @@ export function Headline({ view: { status, headline, circumstances } }: { view: 
           {status.label}
         </Heading>
       </Row>
-      <Text preset="lead">
-        <Text preset="strong">{headline.lead}</Text> {headline.rest}
-      </Text>
+      <Live spoken={spoken(status.spoken, headline.lead)}>
+        <Text preset="lead">
+          <Text preset="strong">{headline.lead}</Text> {headline.rest}
+        </Text>
+      </Live>
       {status.marks.length > 0 && (
         <Row gap="xs">
           <MarkChips marks={status.marks} />
@@ -28,4 +38,4 @@ export function Headline({ view: { status, headline, circumstances } }: { view: 
       <Caption>{circumstances}</Caption>
     </Card>
   );
-}
+});

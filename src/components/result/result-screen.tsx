@@ -23,7 +23,6 @@ import { useAction } from '../state/use-action';
 import { odometerText } from '../words/names';
 import { useWords } from '../words/words-context';
 import { CheckBody } from './check-body';
-import { CheckLinks } from './check-links';
 import { UncountedNotice } from './uncounted-notice';
 
 export const ResultScreen = () => <WithDraft>{(props) => <Result {...props} />}</WithDraft>;
@@ -31,7 +30,7 @@ export const ResultScreen = () => <WithDraft>{(props) => <Result {...props} />}<
 /** What has to be settled before the check can be saved. */
 type Question = 'uncounted' | { conflict: OdometerConflict | null };
 
-function Result({ vehicle, draft }: DraftProps) {
+export function Result({ vehicle, draft }: DraftProps) {
   const words = useWords();
   const { t } = words;
   const { writes } = useApp();
@@ -76,8 +75,7 @@ function Result({ vehicle, draft }: DraftProps) {
     <Screen title={t('result.title')} back={useBack(routes.picker(vehicle.id))} footer={footer}>
       <StorageWarning />
       <UncountedNotice vehicle={vehicle} uncounted={uncounted} />
-      <CheckBody check={check} editable />
-      <CheckLinks>
+      <CheckBody check={check} editable>
         <LinkRow
           label={t('odometer.label')}
           detail={odometerText(words, check)}
@@ -89,7 +87,7 @@ function Result({ vehicle, draft }: DraftProps) {
           detail={countryOf(country).name}
           onPress={() => router.navigate(routes.settings)}
         />
-      </CheckLinks>
+      </CheckBody>
       {question === 'uncounted' && (
         <Dialog title={t('result.uncountedTitle')} text={t('result.uncounted')} onClose={dismiss}>
           <Button

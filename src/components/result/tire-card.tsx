@@ -5,6 +5,7 @@ import type { View } from 'react-native';
 import type { Check } from '../../core/check';
 import type { Groove } from '../../core/vehicle';
 import type { Remedy } from '../../core/verdict/doubt';
+import type { TireAssessment } from '../../core/verdict/tire';
 import { Button } from '../../ui/button';
 import { Card, Row } from '../../ui/layout';
 import { useScrollTo } from '../../ui/screen';
@@ -12,7 +13,7 @@ import { Caption, Heading, Text } from '../../ui/text';
 import { routes } from '../shell/routes';
 import { StatusChips } from '../verdict/chips';
 import { Remedies } from '../verdict/remedies';
-import type { TireView } from '../words/tire';
+import { presentTire } from '../words/tire';
 import { sentences } from '../words/words';
 import { useWords } from '../words/words-context';
 import { GrooveRows } from './groove-rows';
@@ -20,14 +21,16 @@ import { Why } from './why';
 
 interface Props {
   check: Check;
-  tire: TireView;
+  assessment: TireAssessment;
   editable: boolean;
   /** Changes each time that this tire is tapped on the diagram. */
   summons: object | null;
 }
 
-export const TireCard = memo(function TireCard({ check, tire, editable, summons }: Props) {
-  const { t } = useWords();
+export const TireCard = memo(function TireCard({ check, assessment, editable, summons }: Props) {
+  const words = useWords();
+  const { t } = words;
+  const tire = presentTire(words, assessment, check);
   const card = useRef<View>(null);
   const scrollTo = useScrollTo();
   const [explained, setExplained] = useState(false);
@@ -83,7 +86,7 @@ export const TireCard = memo(function TireCard({ check, tire, editable, summons 
           )}
         </Row>
       )}
-      {explained && <Why tire={tire.assessment} basis={check} />}
+      {explained && <Why tire={assessment} basis={check} />}
     </Card>
   );
 });

@@ -13,7 +13,6 @@ import { RestartRow } from '../history/restart';
 import { OdometerDialog } from '../odometer/odometer-dialog';
 import { buildReport } from '../report/report';
 import { CheckBody } from '../result/check-body';
-import { CheckLinks } from '../result/check-links';
 import { ConfirmButton } from '../shell/confirm';
 import { Loaded } from '../shell/loaded';
 import { routes, useBack, useParams } from '../shell/routes';
@@ -76,8 +75,7 @@ function Saved({ check, vehicle }: { check: Check; vehicle: Vehicle }) {
       trailer={<AdBanner placement="saved-check" />}
     >
       <Heading>{vehicle.name}</Heading>
-      <CheckBody check={check} />
-      <CheckLinks>
+      <CheckBody check={check}>
         <LinkRow
           label={t('odometer.label')}
           detail={odometerText(words, check)}
@@ -85,7 +83,7 @@ function Saved({ check, vehicle }: { check: Check; vehicle: Vehicle }) {
         />
         <Divider />
         <RestartRow tires={check.tires} onSave={(marked) => writes.setRestarts(check.id, marked)} />
-      </CheckLinks>
+      </CheckBody>
       {correcting && (
         <OdometerDialog
           first={{

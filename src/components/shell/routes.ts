@@ -24,7 +24,7 @@ export const routes = {
   measure: (id: string, slot: Slot) => under(id, '/measure', slot),
   /** One groove, and then back to the result. */
   remeasure: (id: string, slot: Slot, remedy?: Remedy) =>
-    under(id, '/measure', { ...slot, single: 'yes', ...(remedy && { remedy }) }),
+    under(id, '/remeasure', { ...slot, ...(remedy && { remedy }) }),
   photo: (id: string, slot: Slot) => under(id, '/photo', slot),
   extras: (id: string, position: Position) => under(id, '/tire', { position }),
   result: (id: string) => under(id, '/result'),
@@ -41,7 +41,7 @@ export function useParams() {
     position: oneOf(POSITIONS, 'position'),
     groove: oneOf(GROOVES, 'groove'),
     remedy: oneOf<Remedy>([...COIN_IDS, 'bar', 'photo', 'gauge'], 'remedy'),
-    single: params.single !== undefined,
+    finished: params.finished !== undefined,
   };
 }
 

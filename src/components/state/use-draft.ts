@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { isStarted } from '../../core/draft/draft';
@@ -13,10 +13,18 @@ import { useApp } from './app-context';
 export function useDraft(vehicleId: string) {
   const { drafts } = useApp();
   const focused = useIsFocused();
-  const live = useStore(drafts.store, () => (focused ? drafts.of(vehicleId) : undefined));
-  const [held, setHeld] = useState(() => drafts.of(vehicleId));
-  if (live && live !== held) setHeld(live);
-  return live ?? held;
+  // Plain state and not useStore, so that an edit made in a transition redraws as one.
+  const [draft, setDraft] = useState(() => drafts.of(vehicleId));
+  useLayoutEffect(() => {
+    if (!focused) return;
+    const follow = () => {
+      const live = drafts.of(vehicleId);
+      if (live) setDraft(live);
+    };
+    follow();
+    return drafts.store.subscribe(follow);
+  }, [drafts, vehicleId, focused]);
+  return draft;
 }
 
 /** The date of a vehicle's unfinished check, if it has one. */

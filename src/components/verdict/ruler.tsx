@@ -24,43 +24,60 @@ export function rulerEnd(views: readonly (GrooveView | null)[]): Nm {
 
 const percent = (depthNm: Nm, endNm: Nm) => Math.min(100, (depthNm / endNm) * SCALE_PERCENT);
 
-interface Props {
+interface Scale {
   lines: LineDepths;
-  view: GrooveView | null;
   endNm: Nm;
   height: number;
 }
 
+function bar({ endNm, height }: Scale, fromNm: Nm, toNm: Nm, thickness: number) {
+  const [from, to] = [percent(fromNm, endNm), percent(toNm, endNm)];
+  return { x: `${from}%`, width: `${to - from}%`, y: (height - thickness) / 2, height: thickness };
+}
+
 /** A reading's range on a scale, crossed by the solid legal line and the dashed recommended one. */
-export function Ruler({ lines: { legalNm, recommendedNm }, view, endNm, height }: Props) {
+export function Ruler({ view, ...scale }: Scale & { view: GrooveView | null }) {
   const { colors } = useTheme();
-  const bar = (fromNm: Nm, toNm: Nm, thickness: number) => ({
-    x: `${percent(fromNm, endNm)}%`,
-    width: `${percent(toNm, endNm) - percent(fromNm, endNm)}%`,
-    y: (height - thickness) / 2,
-    height: thickness,
-  });
-  const line = (depthNm: Nm) => {
-    const x = `${percent(depthNm, endNm)}%`;
-    return { x1: x, x2: x, y1: 0, y2: height, stroke: colors.ink, strokeWidth: 1.5 };
-  };
   return (
-    <Svg aria-hidden width="100%" height={height}>
-      <Rect {...bar(0, legalNm, 12)} fill={colors.danger.tint} />
-      <Rect {...bar(legalNm, recommendedNm, 12)} fill={colors.caution.tint} />
-      <Rect {...bar(recommendedNm, endNm, 12)} fill={colors.positive.tint} />
+    <Svg aria-hidden width="100%" height={scale.height}>
+      <Zones {...scale} />
       {view?.span && (
         <Rect
-          {...bar(view.span.lowNm, view.span.highNm, 18)}
+          {...bar(scale, view.span.lowNm, view.span.highNm, 18)}
           rx={view.span.highNm === Infinity ? 0 : 4}
           fill={colors[toneOf(view.verdict)].shape}
         />
       )}
-      <Line {...line(legalNm)} />
-      <Line {...line(recommendedNm)} strokeDasharray="2 2" />
+      <Lines {...scale} />
     </Svg>
   );
 }
+
+const Zones = memo(function Zones(scale: Scale) {
+  const { colors } = useTheme();
+  const { legalNm, recommendedNm } = scale.lines;
+  return (
+    <>
+      <Rect {...bar(scale, 0, legalNm, 12)} fill={colors.danger.tint} />
+      <Rect {...bar(scale, legalNm, recommendedNm, 12)} fill={colors.caution.tint} />
+      <Rect {...bar(scale, recommendedNm, scale.endNm, 12)} fill={colors.positive.tint} />
+    </>
+  );
+});
+
+const Lines = memo(function Lines({ lines, endNm, height }: Scale) {
+  const { ink } = useTheme().colors;
+  const line = (depthNm: Nm) => {
+    const x = `${percent(depthNm, endNm)}%`;
+    return { x1: x, x2: x, y1: 0, y2: height, stroke: ink, strokeWidth: 1.5 };
+  };
+  return (
+    <>
+      <Line {...line(lines.legalNm)} />
+      <Line {...line(lines.recommendedNm)} strokeDasharray="2 2" />
+    </>
+  );
+});
 
 interface LabelProps {
   basis: Basis;

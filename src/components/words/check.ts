@@ -4,21 +4,22 @@ import { countryOf } from '../../core/tables/countries';
 import { isDamaged, isOld, OLD_FROM_YEARS } from '../../core/verdict/marks';
 import { assessCheck } from '../../core/verdict/vehicle';
 import { presentHeadline } from './headline';
-import { presentLines } from './lines';
+import { linesUsed } from './lines';
 import { tireList } from './names';
 import { flagText } from './notes';
 import { presentStatus } from './status';
 import { presentTire } from './tire';
 import { capitalized, dotted, type Words } from './words';
 
-/** Every word of a result. The screen and the report both print this. */
-export function presentCheck(words: Words, check: Check) {
+/** What a result leads with. */
+export function presentAnswer(words: Words, check: Check) {
   const { t } = words;
   const assessment = assessCheck(check);
   const damaged = tireList(words, assessment.tires.filter(isDamaged));
   const old = capitalized(tireList(words, assessment.tires.filter(isOld)));
   return {
     check,
+    assessment,
     status: presentStatus(words, assessment.tires),
     headline: presentHeadline(words, assessment, check),
     circumstances: dotted(
@@ -34,10 +35,20 @@ export function presentCheck(words: Words, check: Check) {
         text: t('age.banner', { tires: old, years: OLD_FROM_YEARS }),
       },
     ]),
-    tires: assessment.tires.map((tire) => presentTire(words, tire, check)),
-    flags: assessment.flags.map((flag) => flagText(words, flag, check.vehicleType)),
-    lines: present(Object.values(presentLines(words, check))),
   };
 }
 
+/** Every word of a result at once, for the report. The screen calls the same presenters in parts. */
+export function presentCheck(words: Words, check: Check) {
+  const answer = presentAnswer(words, check);
+  const { tires, flags } = answer.assessment;
+  return {
+    ...answer,
+    tires: tires.map((tire) => presentTire(words, tire, check)),
+    flags: flags.map((flag) => flagText(words, flag, check.vehicleType)),
+    lines: linesUsed(words, check),
+  };
+}
+
+export type AnswerView = ReturnType<typeof presentAnswer>;
 export type CheckView = ReturnType<typeof presentCheck>;

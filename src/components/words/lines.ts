@@ -90,3 +90,6 @@ export function presentLines(words: Words, basis: Basis) {
     recommended,
   };
 }
+
+export const linesUsed = (words: Words, basis: Basis) =>
+  present(Object.values(presentLines(words, basis)));

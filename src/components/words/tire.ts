@@ -3,6 +3,7 @@ import { GROOVES } from '../../core/vehicle';
 import type { Basis } from '../../core/verdict/lines';
 import type { TireAssessment } from '../../core/verdict/tire';
 import { adviceText, remedyLabel } from './advice';
+import { readingTexts } from './depths';
 import { presentGroove } from './groove';
 import { lineNames, minimumNoun } from './lines';
 import { grooveName, tireName } from './names';
@@ -27,6 +28,12 @@ function presentDoubt(words: Words, { verdict, grooves, advice }: TireAssessment
   return { groove, text, remedies, nextStep };
 }
 
+/** The most worn groove's figure, if it has one. */
+export function lowestDepthText(words: Words, { grooves: [worn] }: TireAssessment, basis: Basis) {
+  const texts = worn && readingTexts(words, worn.reading, basis.lines);
+  return texts?.range ? texts.value : null;
+}
+
 export function presentTire(words: Words, assessment: TireAssessment, basis: Basis) {
   const { t } = words;
   const { position, tire, advice, wear } = assessment;
@@ -35,7 +42,6 @@ export function presentTire(words: Words, assessment: TireAssessment, basis: Bas
     const name = capitalized(grooveName(words, groove, basis.vehicleType));
     return { groove, name, view: measured ? presentGroove(words, measured, basis) : null };
   });
-  const mostWorn = grooves.find(({ groove }) => groove === assessment.grooves[0]?.groove)?.view;
   const underFallback = basis.lines.rule.fallback && advice?.best === 'below';
   const age = assessment.age && ageTexts(words, assessment.age);
   return {
@@ -43,7 +49,6 @@ export function presentTire(words: Words, assessment: TireAssessment, basis: Bas
     position,
     name: tireName(words, position),
     status: presentStatus(words, [assessment]),
-    depth: mostWorn?.span ? mostWorn.value : null,
     grooves,
     advice: sentences(
       advice && adviceText(words, advice, basis),

@@ -5,8 +5,18 @@ import type { DepthUnit } from '../../core/depth/units';
 import { present } from '../../core/lists';
 import type { DistanceUnit } from '../../core/vehicle';
 
+/** A look-up in i18next is slow next to drawing its text, and most strings take no values. */
+function remembering(translate: TFunction): TFunction {
+  const lookUp = translate as (key: string, values?: object) => string;
+  const known: Record<string, string> = {};
+  const t = (key: string, values?: object) =>
+    values ? lookUp(key, values) : (known[key] ??= lookUp(key));
+  return t as TFunction;
+}
+
 /** What presenters need to turn codes and numbers into text. */
-export function createWords(t: TFunction, languageTag: string, unit: DepthUnit) {
+export function createWords(translate: TFunction, languageTag: string, unit: DepthUnit) {
+  const t = remembering(translate);
   const numbers = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 2 });
   const rates = new Intl.NumberFormat(languageTag, {
     minimumFractionDigits: 1,

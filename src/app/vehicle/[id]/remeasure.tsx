@@ -1,0 +1,1 @@
+export { RemeasureScreen as default } from '../../../components/measure/measure-screen';
