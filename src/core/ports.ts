@@ -65,7 +65,7 @@ export interface Reports {
 
 export type AdPlacement = 'vehicles' | 'saved-check';
 
-export interface AdSlot {
+interface AdSlot {
   /** Resolves once an ad has loaded, or to null if there is none. */
   show(placement: AdPlacement): Promise<{ Banner: ComponentType } | null>;
 }

@@ -1,6 +1,7 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { DEPTH_UNITS } from './depth/units';
+import { decodeStored, orElse } from './stored';
 import { COIN_IDS } from './tables/coins';
 import { countryOf, isCountryCode } from './tables/countries';
 import { DISTANCE_UNITS } from './vehicle';
@@ -9,33 +10,28 @@ export const METHODS = ['coin', 'bar', 'gauge', 'photo'] as const;
 export type Method = (typeof METHODS)[number];
 
 // The country and the units change what a verdict says, so they are asked again, never guessed.
-const SettingsSchema = v.object({
-  country: v.pipe(v.string(), v.check(isCountryCode)),
-  depthUnit: v.picklist(DEPTH_UNITS),
-  distanceUnit: v.picklist(DISTANCE_UNITS),
-  reminderOn: v.fallback(v.boolean(), false),
-  lastMethod: v.fallback(v.picklist(METHODS), 'gauge'),
-  lastCoin: v.fallback(v.nullable(v.picklist(COIN_IDS)), null),
+const SettingsSchema = s.object({
+  country: s.refine(s.string(), 'country', isCountryCode),
+  depthUnit: s.enums(DEPTH_UNITS),
+  distanceUnit: s.enums(DISTANCE_UNITS),
+  reminderOn: orElse(s.boolean(), false),
+  lastMethod: orElse(s.enums(METHODS), 'gauge'),
+  lastCoin: orElse(s.nullable(s.enums(COIN_IDS)), null),
 });
-export type Settings = v.InferOutput<typeof SettingsSchema>;
+export type Settings = s.Infer<typeof SettingsSchema>;
 
-const StoredSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.literal(1), settings: SettingsSchema }),
-);
+const StoredSchema = s.object({ version: s.literal(1), settings: SettingsSchema });
 
 export function defaultSettings(country: string): Settings {
   const { depthUnit, distanceUnit } = countryOf(country);
-  return v.parse(SettingsSchema, { country, depthUnit, distanceUnit });
+  return s.create({ country, depthUnit, distanceUnit }, SettingsSchema);
 }
 
 export const encodeSettings = (settings: Settings) => JSON.stringify({ version: 1, settings });
 
 /** Null when nothing usable is stored, which leads to first run. */
 export function decodeSettings(stored: string | null): Settings | null {
-  const result = v.safeParse(StoredSchema, stored);
-  return result.success ? result.output.settings : null;
+  return decodeStored(stored, StoredSchema)?.settings ?? null;
 }
 
 /** The coin to start from: the last one used, else the country's own. */

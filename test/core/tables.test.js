@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import countries from '../../src/core/data/countries.json';
 import guidance from '../../src/core/data/guidance.json';
@@ -8,21 +8,21 @@ import { countryOf, searchCountries } from '../../src/core/tables/countries';
 import { rulesOfCountry } from '../../src/core/tables/legal-rules';
 import { VEHICLE_TYPES } from '../../src/core/vehicle';
 
-const text = v.pipe(v.string(), v.nonEmpty());
-const depth = v.pipe(v.number(), v.minValue(0.5), v.maxValue(6));
-const day = v.pipe(v.string(), v.regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/));
-const codes = v.array(v.picklist(countries.map(({ code }) => code)));
-const quotedIn = v.optional(v.literal('32nds'));
+const text = s.nonempty(s.string());
+const depth = s.size(s.number(), 0.5, 6);
+const day = s.pattern(text, /^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+const codes = s.array(s.enums(countries.map(({ code }) => code)));
+const quotedIn = s.optional(s.literal('32nds'));
 const sourced = {
   source: text,
-  readAt: v.pipe(text, v.url()),
-  checkedDate: v.pipe(text, v.isoDate()),
-  edition: v.optional(text),
+  readAt: s.refine(text, 'address', (value) => URL.canParse(value)),
+  checkedDate: s.refine(text, 'date', (value) => new Date(value).toJSON()?.slice(0, 10) === value),
+  edition: s.optional(text),
 };
 
 function expectShape(row, entries) {
-  const { issues } = v.safeParse(v.strictObject(entries), row);
-  expect(issues && v.summarize(issues)).toBeUndefined();
+  const [error] = s.validate(row, s.object(entries));
+  expect(error?.message).toBeUndefined();
 }
 
 const repeats = (items) => items.filter((item, index) => items.indexOf(item) !== index);
@@ -40,15 +40,15 @@ test.each(rules)('legal row $id has its shape', (rule) => {
   expectShape(rule, {
     ...sourced,
     id: text,
-    countries: v.pipe(codes, rule.fallback ? v.empty() : v.nonEmpty()),
-    vehicleType: v.picklist([...VEHICLE_TYPES, 'any']),
-    season: v.picklist(rule.anyTire ? ['winter'] : ['any', 'winter']),
+    countries: rule.fallback ? s.empty(codes) : s.nonempty(codes),
+    vehicleType: s.enums([...VEHICLE_TYPES, 'any']),
+    season: s.enums(rule.anyTire ? ['winter'] : ['any', 'winter']),
     minMm: depth,
     quotedIn,
-    anyTire: v.optional(v.strictObject({ from: day, to: day })),
+    anyTire: s.optional(s.object({ from: day, to: day })),
     scope: text,
-    secondary: v.boolean(),
-    fallback: v.boolean(),
+    secondary: s.boolean(),
+    fallback: s.boolean(),
   });
 });
 
@@ -78,19 +78,19 @@ test('a country lists each row that can apply there once', () => {
 });
 
 test('guidance rows have their shape', () => {
-  const tires = v.picklist(['summer', 'winter']);
+  const tires = s.enums(['summer', 'winter']);
   for (const row of guidance.recommendedLines) {
     expectShape(row, {
       ...sourced,
       id: text,
       tires,
-      countries: v.optional(codes),
+      countries: s.optional(codes),
       mm: depth,
       quotedIn,
     });
   }
   for (const row of guidance.tireAge)
-    expectShape(row, { ...sourced, fact: text, years: v.number() });
+    expectShape(row, { ...sourced, fact: text, years: s.number() });
   for (const row of guidance.whyReplaceEarly) expectShape(row, { ...sourced, fact: text });
 });
 
@@ -106,13 +106,13 @@ test('country rows have their shape', () => {
   expect(repeats(countries.map(({ code }) => code))).toEqual([]);
   for (const row of countries) {
     expectShape(row, {
-      code: v.pipe(text, v.regex(/^[A-Z]{2}$/)),
+      code: s.pattern(text, /^[A-Z]{2}$/),
       name: text,
-      aliases: v.optional(v.array(text)),
-      depthUnit: v.optional(v.literal('32nds')),
-      distanceUnit: v.optional(v.literal('mi')),
-      paper: v.optional(v.literal('letter')),
-      coins: v.optional(v.array(v.picklist(COIN_IDS))),
+      aliases: s.optional(s.array(text)),
+      depthUnit: s.optional(s.literal('32nds')),
+      distanceUnit: s.optional(s.literal('mi')),
+      paper: s.optional(s.literal('letter')),
+      coins: s.optional(s.array(s.enums(COIN_IDS))),
     });
   }
 });

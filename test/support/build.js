@@ -5,7 +5,7 @@ import { fromMm } from '../../src/core/depth/units';
 import { GROOVES } from '../../src/core/vehicle';
 
 // prettier-ignore
-export const TAPS = [[600, 400], [600, 900], [600, 900], [600, 838]];
+const TAPS = [[600, 400], [600, 900], [600, 900], [600, 838]];
 
 export const vehicleOf = (overrides) => ({
   id: 'car',

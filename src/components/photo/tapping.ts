@@ -2,7 +2,6 @@ import { lowestBy } from '../../core/lists';
 import { distance, type Point } from '../../core/reading/photo';
 
 export const POINTS = [0, 1, 2, 3] as const;
-export type PointIndex = (typeof POINTS)[number];
 const [, RIM_BOTTOM, GROOVE_BOTTOM, TREAD] = POINTS;
 
 /** How wide the coin is shown once its rim is known, in screen points. */

@@ -25,11 +25,7 @@ export function presentGroove(words: Words, { reading, verdict }: GrooveAssessme
 export type GrooveView = ReturnType<typeof presentGroove>;
 
 /** Which lines a reading met or crossed. */
-export function standingText(
-  words: Words,
-  { verdict, doubt }: GrooveAssessment,
-  basis: Basis,
-): string {
+function standingText(words: Words, { verdict, doubt }: GrooveAssessment, basis: Basis): string {
   const { t } = words;
   const names = lineNames(words, basis);
   if (doubt) return t('advice.crosses', { lines: names[doubt.crosses] });

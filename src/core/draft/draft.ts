@@ -1,66 +1,68 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { CONDITIONS } from '../check';
 import { DEPTH_UNITS } from '../depth/units';
 import { present, recordOf } from '../lists';
 import { OUTCOMES } from '../reading/answers';
+import { decodeStored, orElse } from '../stored';
 import { COIN_IDS } from '../tables/coins';
 import { GROOVES, POSITIONS, type Groove, type Position } from '../vehicle';
 
-const DepthSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
-const PointSchema = v.tuple([v.number(), v.number()]);
-const AnswerSchema = v.object({
-  test: v.picklist([...COIN_IDS, 'bar']),
-  outcome: v.picklist(OUTCOMES),
+const DepthSchema = s.min(s.integer(), 0);
+const PointSchema = s.tuple([s.number(), s.number()]);
+const AnswerSchema = s.object({
+  test: s.enums([...COIN_IDS, 'bar']),
+  outcome: s.enums(OUTCOMES),
 });
 
 /**
  * What the user gave for one groove. Readable `typed` text wins over the rest, which is kept
  * beneath it so that a stray key press loses nothing.
  */
-const EntrySchema = v.partial(
-  v.object({
-    typed: v.object({ text: v.string(), unit: v.picklist(DEPTH_UNITS) }),
-    answers: v.array(AnswerSchema),
-    photo: v.object({
+const EntrySchema = s.partial(
+  s.object({
+    typed: s.object({ text: s.string(), unit: s.enums(DEPTH_UNITS) }),
+    answers: s.array(AnswerSchema),
+    photo: s.object({
       valueNm: DepthSchema,
       errorNm: DepthSchema,
-      coinId: v.picklist(COIN_IDS),
-      taps: v.tuple([PointSchema, PointSchema, PointSchema, PointSchema]),
-      photoName: v.nullable(v.pipe(v.string(), v.regex(/^[\w-]+\.jpg$/))),
+      coinId: s.enums(COIN_IDS),
+      taps: s.tuple([PointSchema, PointSchema, PointSchema, PointSchema]),
+      photoName: s.nullable(s.pattern(s.string(), /^[\w-]+\.jpg$/)),
     }),
-    skipped: v.boolean(),
+    skipped: s.boolean(),
   }),
 );
 
-const TireSchema = v.object({
-  grooves: v.object(recordOf(GROOVES, () => v.fallback(EntrySchema, {}))),
-  condition: v.object(recordOf(CONDITIONS, () => v.nullable(v.boolean()))),
-  dotText: v.string(),
-  restart: v.boolean(),
+const TireSchema = s.object({
+  grooves: s.object(recordOf(GROOVES, () => orElse(EntrySchema, {}))),
+  condition: s.object(recordOf(CONDITIONS, () => s.nullable(s.boolean()))),
+  dotText: s.string(),
+  restart: s.boolean(),
 });
 
-const DraftSchema = v.object({
+const DraftSchema = s.object({
   /** Becomes the check's id, so saving twice cannot store two checks. */
-  id: v.string(),
-  vehicleId: v.string(),
-  takenAt: v.pipe(v.string(), v.isoTimestamp()),
-  odometerText: v.string(),
+  id: s.string(),
+  vehicleId: s.string(),
+  takenAt: s.refine(s.string(), 'moment', (text) => !Number.isNaN(Date.parse(text))),
+  odometerText: s.string(),
   /** The user has said that a depth of 10 mm or more is meant. */
-  deepConfirmed: v.boolean(),
-  tires: v.record(v.picklist(POSITIONS), TireSchema),
+  deepConfirmed: s.boolean(),
+  tires: s.record(s.enums(POSITIONS), TireSchema),
 });
 
-const StoredSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.literal(1), drafts: v.array(v.fallback(v.nullable(DraftSchema), null)) }),
-);
+const StoredSchema = s.object({
+  version: s.literal(1),
+  drafts: s.array(orElse(s.nullable(DraftSchema), null)),
+});
 
 /** An unsaved check: what the user answered, and never a verdict. */
-export type Draft = v.InferOutput<typeof DraftSchema>;
-export type DraftTire = v.InferOutput<typeof TireSchema>;
-export type Entry = v.InferOutput<typeof EntrySchema>;
+export interface Draft extends Omit<s.Infer<typeof DraftSchema>, 'tires'> {
+  tires: Partial<Record<Position, DraftTire>>;
+}
+export type DraftTire = s.Infer<typeof TireSchema>;
+export type Entry = s.Infer<typeof EntrySchema>;
 
 export interface Slot {
   position: Position;
@@ -107,6 +109,5 @@ export const encodeDrafts = (drafts: Draft[]) => JSON.stringify({ version: 1, dr
 
 /** Keeps every draft, and every groove in it, that is still readable. */
 export function decodeDrafts(stored: string | null): Draft[] {
-  const result = v.safeParse(StoredSchema, stored);
-  return result.success ? present(result.output.drafts) : [];
+  return present(decodeStored(stored, StoredSchema)?.drafts ?? []);
 }

@@ -5,7 +5,7 @@ export type Point = [x: number, y: number];
 /** In image pixels. */
 export type Taps = [rimTop: Point, rimBottom: Point, grooveBottom: Point, treadSurface: Point];
 
-export type PhotoRefusal = 'small-coin' | 'not-seated' | 'too-far-aside' | 'too-deep' | 'negative';
+type PhotoRefusal = 'small-coin' | 'not-seated' | 'too-far-aside' | 'too-deep' | 'negative';
 
 export type PhotoResult =
   { status: 'read'; valueNm: Nm; errorNm: Nm } | { status: 'refused'; cause: PhotoRefusal };

@@ -3,7 +3,7 @@ import { hasOutcome, type Reading } from '../reading/reading';
 import { lineFor, ZONES, zonesOf, type Zones } from './groove';
 import type { Basis, LineDepths } from './lines';
 
-export type AdviceCode =
+type AdviceCode =
   | 'replace'
   | 'worn-to-bars'
   | 'not-for-winter'

@@ -9,7 +9,7 @@ export interface LineDepths {
 }
 
 /** Both lines with the rows they came from. A saved check keeps its own copy. */
-export interface Lines extends LineDepths {
+interface Lines extends LineDepths {
   rule: LegalRule;
   /** What holds outside winter, when `rule` is a winter row. */
   allYearRule: LegalRule | null;
