@@ -26,7 +26,8 @@ const RETICLE = {
 interface Props {
   capture: Capture;
   scale: number;
-  pixel: Point;
+  /** Without one the loupe is hidden. It stays mounted, so that its photo stays decoded. */
+  pixel?: Point;
   finger: SharedValue<Point>;
   canvasWidth: number;
 }
@@ -42,11 +43,11 @@ export function Loupe({ capture, scale, pixel, finger, canvasWidth }: Props) {
     };
   });
   return (
-    <Animated.View testID="loupe" style={[styles.loupe, position]}>
+    <Animated.View testID="loupe" style={[styles.loupe, position, !pixel && styles.hidden]}>
       <PhotoView
         capture={capture}
         scale={scale * MAGNIFICATION}
-        pixel={pixel}
+        pixel={pixel ?? [0, 0]}
         at={[RADIUS, RADIUS]}
       />
       <View>
@@ -57,6 +58,7 @@ export function Loupe({ capture, scale, pixel, finger, canvasWidth }: Props) {
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   loupe: {
     position: 'absolute',
     top: 0,

@@ -95,15 +95,13 @@ export function TapCanvas({ capture, coin, state, dispatch }: Props) {
             </Text>
           ))}
         </View>
-        {dragged && (
-          <Loupe
-            capture={capture}
-            scale={scale}
-            pixel={dragged.at}
-            finger={finger}
-            canvasWidth={width}
-          />
-        )}
+        <Loupe
+          capture={capture}
+          scale={scale}
+          pixel={dragged?.at}
+          finger={finger}
+          canvasWidth={width}
+        />
       </View>
     </GestureDetector>
   );

@@ -44,7 +44,7 @@ export function TapStage({ header, coin, lines, capture, keepPhoto, onRetake, on
   const next = POINTS[(state.drag?.before ?? state.points).length];
   const taps = state.points.map(({ at }) => at) as Taps;
   const result = next === undefined ? measurePhoto(coin, taps, imagePxPerPoint(state)) : null;
-  const tooSmall = next === 2 && isCoinTooSmall(taps[0], taps[1], imagePxPerPoint(state));
+  const tooSmall = next === 2 && isCoinTooSmall(taps[0], taps[1], 1 / state.scale);
   const refusal = result?.status === 'refused' ? result.cause : tooSmall && 'small-coin';
   const measured = result?.status === 'read' && {
     valueNm: result.valueNm,

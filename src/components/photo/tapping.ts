@@ -7,6 +7,7 @@ const [, RIM_BOTTOM, GROOVE_BOTTOM, TREAD] = POINTS;
 /** How wide the coin is shown once its rim is known, in screen points. */
 const COIN_POINTS = 250;
 const GRAB_POINTS = 30;
+const TAP_SLOP_POINTS = 2;
 /** Past two screen points a pixel, zooming shows nothing more. */
 const MAX_SCALE = 2;
 
@@ -64,7 +65,7 @@ function press(state: Tapping, finger: Point): Tapping {
   const { points, scale, selected } = state;
   const at = inImage(pixelAt(finger, state), state);
   const reach = (point: { at: Point }) => distance(point.at, at) * scale;
-  // The tread lies close to the rim bottom, so until all four are placed only the rim can be held.
+  // The tread lies close to the rim bottom, so while it is being placed only the top can be held.
   const holdable = points.length === TREAD ? points.slice(0, RIM_BOTTOM) : points;
   const near = holdable.filter((point) => reach(point) <= GRAB_POINTS);
   const held = near.find((point) => points.indexOf(point) === selected) ?? lowestBy(near, reach);
@@ -102,7 +103,7 @@ function move(state: Tapping, finger: Point): Tapping {
 function seat(state: Tapping): Tapping {
   const rimBottom = state.points[RIM_BOTTOM];
   if (!rimBottom || state.points.length !== GROOVE_BOTTOM) return state;
-  return { ...state, points: [...state.points, { at: rimBottom.at, scale: state.scale }] };
+  return { ...state, points: [...state.points, { ...rimBottom }] };
 }
 
 function release({ drag, ...rest }: Tapping): Tapping {
@@ -113,8 +114,13 @@ function release({ drag, ...rest }: Tapping): Tapping {
     const scale = allowedScale(COIN_POINTS / distance(top.at, bottom.at), state);
     return { ...state, scale, center: plus(top.at, plus(bottom.at, top.at, -1), 0.5) };
   }
-  const wasTap = distance(bottom.at, drag.origin) * state.scale < 2;
-  return wasTap ? seat(state) : state;
+  // Beside the rim bottom, a drag fits the outline and a tap places the groove bottom.
+  const wasTap = distance(bottom.at, drag.origin) * state.scale < TAP_SLOP_POINTS;
+  if (!wasTap || drag.before.length !== GROOVE_BOTTOM) return state;
+  return {
+    ...state,
+    points: [...drag.before, { at: pixelAt(drag.from, state), scale: state.scale }],
+  };
 }
 
 export function tapReducer(state: Tapping, action: TapAction): Tapping {
@@ -143,7 +149,6 @@ export function tapReducer(state: Tapping, action: TapAction): Tapping {
 }
 
 /** How coarse the taps that set the depth were. Zooming in afterwards does not make them finer. */
-export function imagePxPerPoint({ points, scale }: Tapping): number {
-  const scales = points.slice(GROOVE_BOTTOM).map((point) => point.scale);
-  return 1 / (scales.length > 0 ? Math.min(...scales) : scale);
+export function imagePxPerPoint({ points }: Tapping): number {
+  return 1 / Math.min(...points.slice(RIM_BOTTOM).map(({ scale }) => scale));
 }

@@ -7,6 +7,10 @@ export function Navigator() {
   return (
     <Stack
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    />
+    >
+      <Stack.Screen name="index" />
+      {/* A swipe back would drop the photo in the middle of a drag. */}
+      <Stack.Screen name="vehicle/[id]/photo" options={{ gestureEnabled: false }} />
+    </Stack>
   );
 }
