@@ -58,3 +58,10 @@ test('all eight coins are offered, the country’s own first, and the last is re
   await app.tap(/^Hatchback/, 'Continue check', 'Continue measuring');
   await app.sees('Brazilian 1 real');
 });
+
+test('a double tap does not answer a second question unseen', async ({ app }) => {
+  await app.begin('Japan');
+  await app.tab('Coin');
+  await app.button('No').dblclick();
+  await app.sees('Can you see the middle bar of 五?');
+});

@@ -78,7 +78,9 @@ test('an unconfirmed 16 never passes a tire', async ({ app }) => {
   await app.tap('Change it');
   await app.seeResult();
   await expect(app.card('Front left')).toContainText('1 of 3 grooves');
-  await app.tap('Save', 'Cancel', 'Front left · center groove, 16');
+  await app.tap('Save');
+  await expect(app.button('Save without it')).toBeVisible();
+  await app.tap('Front left · center groove, 16');
   await app.gauge(1.6);
   await expect(app.role('heading', 'Check again')).toBeVisible();
 });
@@ -141,4 +143,37 @@ test.describe('on a German phone', () => {
       'StVZO § 36(3) · checked 7. Jan. 2027',
     );
   });
+});
+
+test('measuring a tire again replaces each value, and an emptied field keeps the old one', async ({
+  app,
+}) => {
+  await app.begin();
+  await app.gauge(5.5, 5.5, 0.5);
+  await app.tap('Back', /^Front left/);
+  for (const key of ['2', '2', 'Backspace']) {
+    await expect(app.field('Depth')).toHaveJSProperty('selectionStart', 0);
+    await app.page.keyboard.press(key);
+    await app.page.keyboard.press('Enter');
+  }
+  await app.seeResult();
+  await expect(app.card('Front left')).toContainText(/Inner2.mmCenter2.mmOuter0\.5.mm/);
+});
+
+test('a double tap does not carry a value over to the next tire', async ({ app }) => {
+  await app.begin('United States');
+  await app.tap('7/32″', '7/32″');
+  await app.button('7/32″').dblclick();
+  await app.seeResult();
+  await expect(app.button('Front right, Not checked')).toBeVisible();
+});
+
+test('a reload carries on from the first open groove, or at the result', async ({ app }) => {
+  await app.begin('Japan', { type: 'Motorcycle' });
+  await app.gauge(2, 5, 5, 5);
+  await app.page.reload();
+  await app.sees('Rear tire · center groove');
+  await app.gauge(5, 5);
+  await app.page.reload();
+  await expect(app.role('heading', 'Plan replacement')).toBeVisible();
 });

@@ -116,3 +116,14 @@ test('a failed read can be tried again, and a crash reaches the monitor', async 
   await app.tap('Reload');
   await app.sees('A trend needs');
 });
+
+test('going back from a changed vehicle form asks first', async ({ app }) => {
+  await app.firstRun();
+  await app.addVehicle();
+  await app.tap('Edit');
+  await app.role('switch', 'Winter tires').click();
+  await app.tap('Back', 'Keep editing');
+  await expect(app.role('switch', 'Winter tires')).toBeChecked();
+  await app.tap('Back', 'Discard', 'Edit');
+  await expect(app.role('switch', 'Winter tires')).not.toBeChecked();
+});

@@ -10,7 +10,7 @@ export function DiscardButton({
   ...look
 }: {
   vehicleId: string;
-  kind?: 'quiet';
+  kind?: 'quiet' | 'small';
   grow?: number;
 }) {
   const { t } = useTranslation();

@@ -50,10 +50,9 @@ function Extras({ vehicle, draft, edit, slot }: DraftProps & { slot: Slot }) {
               options={[true, false]}
               labelOf={(yes) => t(yes ? 'common.yes' : 'common.no')}
               value={condition[question]}
-              // Choosing the same answer again takes it back.
               onChange={(yes) =>
                 change({
-                  condition: { ...condition, [question]: yes === condition[question] ? null : yes },
+                  condition: { ...condition, [question]: yes },
                 })
               }
             />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { entryAt } from '../../core/draft/draft';
 import { withTyped } from '../../core/draft/edits';
 import { memoControl } from '../../ui/memo-control';
 import { useRoom } from '../../ui/room';
@@ -11,6 +12,7 @@ import { useApp } from '../state/app-context';
 import { withUnit } from '../words/depths';
 import { useWords } from '../words/words-context';
 import { StepButtons } from './step-buttons';
+import { useJustChanged } from './use-just-changed';
 import type { Measuring } from './use-measuring';
 
 const PAD_ROWS = [0, 6, 12].map((first) => Array.from({ length: 6 }, (_, index) => first + index));
@@ -21,12 +23,15 @@ export function GaugeFooter(measuring: Measuring) {
   const { narrow } = useTheme();
   const { haptics } = useApp().ports;
   const { keyboardUp } = useRoom();
+  const { draft, slot, previous } = measuring;
+  const justTapped =
+    useJustChanged(slot.position) && previous && entryAt(draft, previous.slot).typed?.text;
   if (unit === 'mm' || keyboardUp) return <StepButtons {...measuring} alwaysNext />;
 
   function enter(value: number) {
     haptics.tap();
-    measuring.advance((draft) =>
-      withTyped(draft, measuring.slot, { text: String(value), unit: '32nds' }),
+    measuring.advance((current) =>
+      withTyped(current, slot, { text: String(value), unit: '32nds' }, measuring.earlierNm),
     );
   }
 
@@ -37,7 +42,12 @@ export function GaugeFooter(measuring: Measuring) {
         {PAD_ROWS.map((row) => (
           <View key={row[0]} style={styles.row}>
             {row.map((value) => (
-              <Key key={value} value={value} onPress={() => enter(value)} />
+              <Key
+                key={value}
+                value={value}
+                disabled={justTapped === String(value)}
+                onPress={() => enter(value)}
+              />
             ))}
           </View>
         ))}
@@ -47,7 +57,14 @@ export function GaugeFooter(measuring: Measuring) {
   );
 }
 
-const Key = memoControl(function Key({ value, onPress }: { value: number; onPress: () => void }) {
+const Key = memoControl(function Key({
+  value,
+  ...control
+}: {
+  value: number;
+  disabled: boolean;
+  onPress: () => void;
+}) {
   const words = useWords();
   const styles = useStyles();
   const { narrow } = useTheme();
@@ -55,7 +72,7 @@ const Key = memoControl(function Key({ value, onPress }: { value: number; onPres
   return (
     <Touchable
       label={withUnit(words, text)}
-      onPress={onPress}
+      {...control}
       style={[styles.key, !narrow && styles.tall]}
     >
       <Text preset="heading" align="center">

@@ -20,7 +20,7 @@ import { Feedback } from './feedback';
 import type { Measuring } from './use-measuring';
 
 export function GaugePanel(measuring: Measuring) {
-  const { vehicle, slot, before, held, edit, change, advance } = measuring;
+  const { vehicle, slot, before, earlierNm, held, edit, change, advance } = measuring;
   const words = useWords();
   const { t, unit } = words;
   const { settings, drafts } = useApp();
@@ -31,6 +31,10 @@ export function GaugePanel(measuring: Measuring) {
   const text = typed ? textUnder(typed, unit) : '';
   const result = typedAt(draft, slot);
 
+  // Text is selected only as a field gains focus, and typing has to replace an earlier value.
+  useEffect(() => {
+    if (before.typed) field.current?.blur();
+  }, [before]);
   // Millimetres are typed, so the keyboard stays up. 32nds have a pad of their own.
   useEffect(() => {
     if (unit === 'mm' && held !== 'deep') field.current?.focus();
@@ -39,7 +43,7 @@ export function GaugePanel(measuring: Measuring) {
   function type(next: string, inUnit = unit) {
     // This panel follows the store at once. The rest of the screen can wait for the verdict.
     startTransition(() =>
-      edit((current) => withTyped(current, slot, { text: next, unit: inUnit })),
+      edit((current) => withTyped(current, slot, { text: next, unit: inUnit }, earlierNm)),
     );
     if (held) change({});
   }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import type { Slot } from '../../core/draft/draft';
-import { isSameSlot, slotsOf } from '../../core/draft/progress';
+import { isSameSlot, openSlots, slotsOf } from '../../core/draft/progress';
 import { METHODS } from '../../core/settings';
 import type { HeaderProps } from '../../ui/header';
 import { useRoom } from '../../ui/room';
@@ -48,15 +48,13 @@ export const RemeasureScreen = () => <WithSlot step={OneGroove} />;
 /** The result takes the last groove's place directly, which is far quicker than navigating. */
 function WholeCheck(props: StepProps) {
   const back = useBack(routes.picker(props.vehicle.id));
-  const [finished, setFinished] = useState(useParams().finished);
-
-  function finish() {
-    setFinished(true);
-    // The address follows, so that reloading it shows the result too.
-    requestAnimationFrame(() => setTimeout(() => router.setParams({ finished: 'yes' })));
-  }
-
-  return finished ? <Result {...props} /> : <Measure {...props} back={back} onFinish={finish} />;
+  // After a reload the address still names the groove that the walk began at.
+  const reloaded = useNavigation().getState()?.index === 0;
+  const [start, setStart] = useState(() =>
+    reloaded ? openSlots(props.draft, props.vehicle)[0] : props.slot,
+  );
+  if (!start) return <Result {...props} />;
+  return <Measure {...props} slot={start} back={back} onFinish={() => setStart(undefined)} />;
 }
 
 function OneGroove(props: StepProps) {

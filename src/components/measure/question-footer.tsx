@@ -1,18 +1,21 @@
 import { withAnswer } from '../../core/draft/edits';
 import { readingAt } from '../../core/draft/to-check';
-import type { Test } from '../../core/reading/answers';
+import { givesFigure, type Test } from '../../core/reading/answers';
 import { outcomeOf } from '../../core/reading/questions';
-import { hasOutcome, hasValue } from '../../core/reading/reading';
+import { hasOutcome } from '../../core/reading/reading';
+import { judgeGroove } from '../../core/verdict/groove';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Live } from '../../ui/live';
 import { Caption, Text } from '../../ui/text';
 import { useApp } from '../state/app-context';
 import { readingTexts } from '../words/depths';
-import type { Words } from '../words/words';
+import { verdictName } from '../words/names';
+import { spoken, type Words } from '../words/words';
 import { useWords } from '../words/words-context';
 import { isAsking, testOf } from './asking';
 import { StepButtons } from './step-buttons';
+import { useJustChanged } from './use-just-changed';
 import type { Measuring } from './use-measuring';
 
 function questionText({ t }: Words, test: Test, index: number): string {
@@ -26,9 +29,10 @@ export function QuestionFooter(measuring: Measuring) {
   const { t } = words;
   const { settings } = useApp();
   const { draft, slot, reading, basis, edit, change } = measuring;
+  const replies = measuring.replies ?? [];
+  const newQuestion = useJustChanged(replies.length);
   if (!isAsking(measuring)) return <StepButtons {...measuring} />;
   const test = testOf(measuring);
-  const replies = measuring.replies ?? [];
   const question = questionText(words, test, replies.length);
 
   function reply(yes: boolean) {
@@ -44,17 +48,32 @@ export function QuestionFooter(measuring: Measuring) {
   return (
     <>
       {measuring.held === 'unclear' && <Caption role="alert">{t('coin.unclearIgnored')}</Caption>}
-      {!measuring.held && reading && hasValue(reading) && (
+      {!measuring.held && reading && (reading.method !== 'landmarks' || !givesFigure(test)) && (
         <Caption>
-          {t('measure.replaces', { depth: readingTexts(words, reading, basis.lines).value })}
+          {t('measure.replaces', {
+            reading: spoken(
+              verdictName(words, judgeGroove(reading, basis).verdict),
+              readingTexts(words, reading, basis.lines).value,
+            ),
+          })}
         </Caption>
       )}
       <Live spoken={question}>
         <Text preset="strong">{question}</Text>
       </Live>
       <Row>
-        <Button grow={1} label={t('common.yes')} onPress={() => reply(true)} />
-        <Button grow={1} label={t('common.no')} onPress={() => reply(false)} />
+        <Button
+          grow={1}
+          label={t('common.yes')}
+          disabled={newQuestion}
+          onPress={() => reply(true)}
+        />
+        <Button
+          grow={1}
+          label={t('common.no')}
+          disabled={newQuestion}
+          onPress={() => reply(false)}
+        />
       </Row>
       <StepButtons {...measuring} nextKind="small" />
     </>

@@ -8,6 +8,7 @@ import { readingAt } from '../../core/draft/to-check';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { routes } from '../shell/routes';
+import { useJustChanged } from './use-just-changed';
 import type { Measuring } from './use-measuring';
 
 function nextLabel({ draft, vehicle, slot, single }: Measuring) {
@@ -27,6 +28,7 @@ interface Props extends Measuring {
 export function StepButtons({ alwaysNext, nextKind, ...measuring }: Props) {
   const { t } = useTranslation();
   const { draft, vehicle, slot, reading, advance } = measuring;
+  const newTire = useJustChanged(slot.position);
   const last = measuredBefore(draft, vehicle, slot);
   const source = last && readingAt(draft, last, vehicle.type)?.method !== 'photo' ? last : null;
   const holdsSomething = reading !== null || entryAt(draft, slot).typed !== undefined;
@@ -41,7 +43,7 @@ export function StepButtons({ alwaysNext, nextKind, ...measuring }: Props) {
           grow={1}
           label={t('measure.same')}
           spoken={t('measure.sameSpoken')}
-          disabled={!source || reading !== null}
+          disabled={!source || reading !== null || newTire}
           onPress={() =>
             source && advance((current) => withCopy(current, source, slot, vehicle.type))
           }

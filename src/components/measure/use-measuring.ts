@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import type { Nm } from '../../core/depth/units';
 import { entryAt, type Draft, type Entry, type Slot } from '../../core/draft/draft';
 import { withEntry } from '../../core/draft/edits';
 import { slotAfter } from '../../core/draft/progress';
@@ -16,6 +17,8 @@ interface Visit {
   slot: Slot;
   /** What the groove held on arrival, for Undo. */
   before: Entry;
+  /** Its gauge value on arrival, which stands until a new one can be read. */
+  earlierNm?: Nm;
   /** The visit that led to this one. */
   previous: Visit | null;
   tab: Method | 'skip';
@@ -61,7 +64,16 @@ export function useMeasuring(
       coin: preferredCoin(settings),
       ...(used && toolFor(used)),
     };
-    return { slot, before: entryAt(draft, slot), previous, replies: null, held: null, ...tool };
+    const earlierNm = reading?.method === 'gauge' ? reading.valueNm : undefined;
+    return {
+      slot,
+      earlierNm,
+      before: entryAt(draft, slot),
+      previous,
+      replies: null,
+      held: null,
+      ...tool,
+    };
   }
 
   const [visit, setVisit] = useState((): Visit => ({

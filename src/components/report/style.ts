@@ -27,7 +27,7 @@ th:first-child { width: 37% }
 .warning { color: ${INKS.danger.text} }
 footer { margin-top: .6em; padding-top: .4em; border-top: .5pt solid ${INKS.border} }
 .name { margin-right: .3em }
-body.roomy { padding: 32pt 36pt; font-size: 9.5pt; line-height: 1.35 }
+body.roomy { padding: 28pt 32pt; font-size: 9pt; line-height: 1.35 }
 .roomy .answer > div { font-size: 1.25em }
 .roomy th:first-child { width: 26% }
 .roomy .name, .roomy .lines span { display: block }

@@ -8,7 +8,6 @@ import type { OdometerConflict } from '../../core/garage';
 import { readOdometer } from '../../core/input/odometer';
 import { countryOf } from '../../core/tables/countries';
 import { Button } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
 import { Divider, Row } from '../../ui/layout';
 import { Failure } from '../../ui/notice';
 import { LinkRow } from '../../ui/rows';
@@ -27,9 +26,6 @@ import { UncountedNotice } from './uncounted-notice';
 
 export const ResultScreen = () => <WithDraft>{(props) => <Result {...props} />}</WithDraft>;
 
-/** What has to be settled before the check can be saved. */
-type Question = 'uncounted' | { conflict: OdometerConflict | null };
-
 export function Result({ vehicle, draft }: DraftProps) {
   const words = useWords();
   const { t } = words;
@@ -37,8 +33,8 @@ export function Result({ vehicle, draft }: DraftProps) {
   const { country } = useSettings();
   const check = useMemo(() => toCheck(draft, vehicle, country), [draft, vehicle, country]);
   const uncounted = uncountedOf(draft, vehicle);
-  const [question, setQuestion] = useState<Question | null>(null);
-  const dismiss = () => setQuestion(null);
+  const [warned, setWarned] = useState(false);
+  const [odometerFault, setOdometerFault] = useState<OdometerConflict | 'unreadable' | null>(null);
   const saving = useAction();
 
   async function saveWith(odometer: number | null) {
@@ -50,23 +46,23 @@ export function Result({ vehicle, draft }: DraftProps) {
   }
 
   async function save() {
-    dismiss();
-    if (readOdometer(draft.odometerText).status === 'refused')
-      return setQuestion({ conflict: null });
-    const conflict = await saveWith(check.odometer);
-    if (conflict) setQuestion({ conflict });
+    if (uncounted.length > 0 && !warned) return setWarned(true);
+    const unreadable = readOdometer(draft.odometerText).status === 'refused';
+    setOdometerFault(unreadable ? 'unreadable' : await saveWith(check.odometer));
   }
 
+  const warning = warned && uncounted.length > 0;
   const footer = (
     <>
+      {warning && <Failure text={t('result.uncounted')} />}
       {saving.failed && <Failure text={t('common.notSaved')} />}
       <Row gap="md">
         <DiscardButton grow={1} vehicleId={vehicle.id} />
         <Button
           grow={8}
-          label={t('common.save')}
+          label={t(warning ? 'result.saveWithout' : 'common.save')}
           disabled={saving.busy || isEmptyCheck(check)}
-          onPress={() => (uncounted.length > 0 ? setQuestion('uncounted') : saving.run(save))}
+          onPress={() => saving.run(save)}
         />
       </Row>
     </>
@@ -88,26 +84,16 @@ export function Result({ vehicle, draft }: DraftProps) {
           onPress={() => router.navigate(routes.settings)}
         />
       </CheckBody>
-      {question === 'uncounted' && (
-        <Dialog title={t('result.uncountedTitle')} text={t('result.uncounted')} onClose={dismiss}>
-          <Button
-            kind="secondary"
-            label={t('result.saveWithout')}
-            onPress={() => saving.run(save)}
-          />
-          <Button label={t('common.cancel')} onPress={dismiss} />
-        </Dialog>
-      )}
-      {question && question !== 'uncounted' && (
+      {odometerFault && (
         <OdometerDialog
           first={{
             title: t('odometer.fixTitle'),
             text: draft.odometerText,
-            conflict: question.conflict,
+            conflict: odometerFault === 'unreadable' ? null : odometerFault,
             save: saveWith,
           }}
           unit={vehicle.distanceUnit}
-          onClose={dismiss}
+          onClose={() => setOdometerFault(null)}
         />
       )}
     </Screen>

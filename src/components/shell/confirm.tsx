@@ -8,7 +8,7 @@ import { useAction } from '../state/use-action';
 
 interface Props {
   label: string;
-  kind?: 'secondary' | 'quiet';
+  kind?: 'secondary' | 'quiet' | 'small';
   grow?: number;
   title: string;
   text: string;

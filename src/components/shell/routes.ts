@@ -41,7 +41,6 @@ export function useParams() {
     position: oneOf(POSITIONS, 'position'),
     groove: oneOf(GROOVES, 'groove'),
     remedy: oneOf<Remedy>([...COIN_IDS, 'bar', 'photo', 'gauge'], 'remedy'),
-    finished: params.finished !== undefined,
   };
 }
 

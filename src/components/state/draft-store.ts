@@ -7,9 +7,11 @@ import {
   isStarted,
   newDraft,
   photosOfDraft,
+  tireAt,
   type Draft,
 } from '../../core/draft/draft';
 import type { Ports } from '../../core/ports';
+import { POSITIONS } from '../../core/vehicle';
 import type { Report } from './monitoring';
 import { removePhotos } from './photo-files';
 
@@ -66,7 +68,10 @@ export async function openDraftStore(ports: Ports, report: Report) {
       const draft = of(vehicleId);
       if (!draft) return;
       const next = edit(draft);
-      const takenAt = next.tires === draft.tires ? draft.takenAt : ports.now().toISOString();
+      const measured = POSITIONS.some(
+        (at) => tireAt(next, at).grooves !== tireAt(draft, at).grooves,
+      );
+      const takenAt = measured ? ports.now().toISOString() : draft.takenAt;
       void replace(vehicleId, [{ ...next, takenAt }]);
     },
     /** Rejects, and keeps the draft, if it would otherwise come back at the next launch. */

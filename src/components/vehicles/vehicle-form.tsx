@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import type { VehicleOverview } from '../../core/garage';
 import {
@@ -25,6 +26,7 @@ import { useVehicle, useVehicles } from '../state/queries';
 import { useAction } from '../state/use-action';
 import { useUnfinishedDate } from '../state/use-draft';
 import { DeleteVehicle } from './delete-vehicle';
+import { LeaveGuard } from './leave-guard';
 
 export function NewVehicleScreen() {
   const { ports } = useApp();
@@ -150,6 +152,7 @@ function VehicleForm({
         hint={unitFixed ? t('vehicleForm.unitFixed') : undefined}
       />
       {!isNew && <DeleteVehicle id={stored.id} />}
+      <LeaveGuard changed={!shallow<Vehicle>(vehicle, stored)} />
     </Screen>
   );
 }

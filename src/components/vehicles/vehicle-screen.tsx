@@ -6,6 +6,7 @@ import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading } from '../../ui/text';
+import { DiscardButton } from '../draft/discard-button';
 import { CheckRow } from '../history/check-row';
 import { Loaded, ReadFailure } from '../shell/loaded';
 import { routes, useBack, useParams } from '../shell/routes';
@@ -61,7 +62,9 @@ function Overview({ vehicle }: { vehicle: VehicleOverview }) {
         <Caption>{describeVehicle(words, vehicle, useNow())}</Caption>
       </Stack>
       {unfinished ? (
-        <Notice text={t('vehicle.unfinishedText', { date: words.date(unfinished) })} />
+        <Notice text={t('vehicle.unfinishedText', { date: words.date(unfinished) })}>
+          <DiscardButton kind="small" vehicleId={id} />
+        </Notice>
       ) : null}
       {lastCheck ? (
         <>

@@ -1,3 +1,5 @@
+import { readingsOf } from '../../core/check';
+import { isMoreWorn } from '../../core/verdict/compare';
 import type { Basis } from '../../core/verdict/lines';
 import type { Assessment, MeasuredTire } from '../../core/verdict/vehicle';
 import { adviceText, gaugeAnswer, lineCaveat, marginText } from './advice';
@@ -8,7 +10,10 @@ import { sentences, type Words } from './words';
 function allGood(words: Words, first: MeasuredTire, others: MeasuredTire[]): string {
   const margin = marginText(words, first.advice);
   if (!margin) return words.t('headline.good');
-  const standsOut = others[0] && others[0].advice.marginNm !== first.advice.marginNm;
+  const standsOut = isMoreWorn(
+    readingsOf(first.tire),
+    others.flatMap(({ tire }) => readingsOf(tire)),
+  );
   return standsOut
     ? words.t('headline.margin', { tire: tireName(words, first.position), margin })
     : words.t('headline.sharedMargin', { margin });

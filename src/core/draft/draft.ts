@@ -22,6 +22,8 @@ const AnswerSchema = s.object({
 const EntrySchema = s.partial(
   s.object({
     typed: s.object({ text: s.string(), unit: s.enums(DEPTH_UNITS) }),
+    /** The gauge value that `typed` was typed over. */
+    earlierNm: DepthSchema,
     answers: s.array(AnswerSchema),
     photo: s.object({
       valueNm: DepthSchema,
@@ -88,7 +90,10 @@ export const entryAt = (draft: Draft, slot: Slot) =>
 /** Whether anything was measured or noted on this tire. */
 export function hasFindings(tire: DraftTire): boolean {
   return (
-    Object.values(tire.grooves).some((entry) => entry.typed ?? entry.photo ?? entry.answers?.[0]) ||
+    Object.values(tire.grooves).some(
+      (entry) =>
+        (entry.typed ?? entry.earlierNm ?? entry.photo ?? entry.answers?.[0]) !== undefined,
+    ) ||
     Object.values(tire.condition).some((answer) => answer !== null) ||
     tire.dotText !== ''
   );

@@ -1,3 +1,4 @@
+import type { Nm } from '../depth/units';
 import { addAnswer, type Answer, type Test } from '../reading/answers';
 import { answersOf, hasValue } from '../reading/reading';
 import type { Position, VehicleType } from '../vehicle';
@@ -14,9 +15,10 @@ export function withEntry(draft: Draft, { position, groove }: Slot, entry: Entry
   return withTire(draft, position, { grooves });
 }
 
-export function withTyped(draft: Draft, slot: Slot, typed: Entry['typed']): Draft {
+export function withTyped(draft: Draft, slot: Slot, typed: Entry['typed'], earlierNm?: Nm): Draft {
   return withEntry(draft, slot, {
     ...entryAt(draft, slot),
+    earlierNm,
     typed: typed?.text ? typed : undefined,
   });
 }
@@ -34,9 +36,9 @@ export function withoutAnswer(draft: Draft, slot: Slot, test: Test): Draft {
 
 /** Gives `to` the gauge value or the answers of `from`. A photo shows one groove, so is not copied. */
 export function withCopy(draft: Draft, from: Slot, to: Slot, type: VehicleType): Draft {
-  const { typed, answers } = entryAt(draft, from);
+  const { typed, earlierNm, answers } = entryAt(draft, from);
   const isGauge = readingAt(draft, from, type)?.method === 'gauge';
-  return withEntry(draft, to, isGauge ? { typed } : { answers });
+  return withEntry(draft, to, isGauge ? { typed, earlierNm } : { answers });
 }
 
 export function withRestarts(draft: Draft, positions: Position[], marked: Position[]): Draft {

@@ -33,7 +33,8 @@ export function typedAt(draft: Draft, slot: Slot): GaugeResult {
 export function readingAt(draft: Draft, slot: Slot, type: VehicleType): Reading | null {
   const typed = typedAt(draft, slot);
   if (typed.status === 'read' && !typed.confirm) return gaugeReading(typed.depthNm);
-  const { photo, answers } = entryAt(draft, slot);
+  const { earlierNm, photo, answers } = entryAt(draft, slot);
+  if (earlierNm !== undefined) return gaugeReading(earlierNm);
   if (photo) return photoReading(photo);
   return answers?.length ? answerReading(answers, type) : null;
 }

@@ -76,7 +76,7 @@ export const measuring = {
     sameSpoken: 'Same as last groove',
     undo: 'Undo',
     empty: 'The verdict appears here.',
-    replaces: 'A new answer replaces this groove’s reading of {{depth}}.',
+    replaces: 'A new answer replaces this groove’s reading: {{reading}}.',
     remedy: {
       test: 'Try the {{test}}',
       bar: 'Try the wear bars',
@@ -230,19 +230,19 @@ export const measuring = {
       rimTop: { name: '1 Top', ask: 'Tap the top of the coin’s rim.' },
       rimBottom: {
         name: '2 Bottom',
-        ask: 'Tap the hidden bottom of the rim. Drag until the outline fits the coin.',
+        ask: 'Tap where the bottom of the rim is, hidden in the groove.',
       },
       grooveBottom: {
         name: '3 Groove',
-        ask: 'Tap the groove bottom at the coin’s edge. For a seated coin, that is the rim bottom.',
+        ask: 'Drag point 2 until the outline fits the coin. Then tap the groove bottom, which for a seated coin is the same place.',
       },
       tread: { name: '4 Tread', ask: 'Tap the tread surface where it crosses the coin.' },
     },
     seated: 'It is at the rim bottom',
-    adjust: 'Drag any point to adjust it.',
+    adjust: 'Drag any point to adjust it. Fitting point 2 closely narrows the range.',
     refused: {
       'small-coin':
-        'The coin is too small on screen. Move points 1 and 2 to opposite ends of its rim, zoom in, or retake from closer.',
+        'The coin was too small on screen. Drag point 2 until the outline fits its rim, or retake from closer.',
       'not-seated':
         'The groove bottom is too far from the rim bottom. Move point 3 onto point 2, or seat the coin and retake.',
       'too-far-aside': 'The tread point is too far to the side. Move point 4 closer to the coin.',

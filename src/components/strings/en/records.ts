@@ -34,6 +34,8 @@ export const records = {
     winter: 'Winter tires',
     winterDetail: 'They need more tread, and some countries have a winter law.',
     unitFixed: 'The unit is fixed once a check has an odometer reading.',
+    leaveTitle: 'Discard your changes?',
+    stay: 'Keep editing',
     delete: 'Delete vehicle',
     deleteTitle: 'Delete this vehicle?',
     deleteText: 'All of its checks and photos will be deleted too. This cannot be undone.',

@@ -89,14 +89,13 @@ export const verdicts = {
     replace: 'Replace this tire now.',
     'worn-to-bars': 'It is worn to its wear bars. Replace this tire now.',
     'not-for-winter':
-      'Too worn for the dates and roads of the winter rule. Replace it before you drive under that rule.',
+      'Too worn for the dates and roads of the winter rule. Replace it, and do not drive on it while that rule applies.',
     'replace-either-way': 'It may be under {{minimum}}, and needs replacing either way.',
     plan: '{{above}}; plan to replace it.',
     'maybe-plan': '{{above}}; it may have reached the recommended line.',
     good: 'No need to replace it for wear yet.',
     margin: 'At least {{margin}} above the recommended line.',
-    winterRule:
-      'Winter rule: {{scope}} Where it does not apply, the all-year minimum is {{depth}}.',
+    winterRule: 'The winter rule: {{scope}} Outside that rule, the all-year minimum is {{depth}}.',
     fallbackUnder: 'It is under {{minimum}}; the local law may differ.',
     fallback: 'That height is not a law, and the local law may differ.',
     nextStep: '{{remedy}} to narrow it down.',
