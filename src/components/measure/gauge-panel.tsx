@@ -55,7 +55,7 @@ export function GaugePanel(measuring: Measuring) {
     settings.remember({ depthUnit });
   }
 
-  const examples = { example: words.number(4.5), max: depthText(words, NM_PER_INCH) };
+  const examples = () => ({ example: words.number(4.5), max: depthText(words, NM_PER_INCH) });
   const refusal = result.status === 'refused' && (held || !isHalfTyped(text, unit)) && result.cause;
   const blank = result.status === 'empty' && held === 'unreadable' ? t('gauge.empty') : null;
   const deep = result.status === 'read' && result.confirm ? depthText(words, result.depthNm) : null;
@@ -76,7 +76,7 @@ export function GaugePanel(measuring: Measuring) {
         onChangeText={type}
         onSubmitEditing={() => advance()}
         suffix={unit === '32nds' && !hasOwnUnit ? t('gauge.suffix') : undefined}
-        error={refusal ? t(`gauge.refused.${refusal}`, examples) : blank}
+        error={refusal ? t(`gauge.refused.${refusal}`, examples()) : blank}
         beside={
           <Segmented
             label={t('gauge.unit')}

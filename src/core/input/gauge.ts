@@ -87,7 +87,8 @@ export function isHalfTyped(typed: string, unit: DepthUnit): boolean {
 
 /** Typed text as the field shows it under a unit switch, so that it still means the same depth. */
 export function textUnder(typed: { text: string; unit: DepthUnit }, switchUnit: DepthUnit): string {
+  if (typed.unit === switchUnit) return typed.text;
   const result = readGauge(typed.text, typed.unit);
-  const needsUnit = typed.unit !== switchUnit && result.status === 'read' && !result.writtenUnit;
+  const needsUnit = result.status === 'read' && !result.writtenUnit;
   return needsUnit ? typed.text + (typed.unit === 'mm' ? ' mm' : '/32') : typed.text;
 }

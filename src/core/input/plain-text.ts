@@ -1,4 +1,6 @@
 const DIGIT = /\p{Nd}/u;
+/** What a number pad types. It is read on every key press, so it skips the Unicode passes. */
+const ALREADY_PLAIN = /^[0-9.,]*$/;
 
 /** Unicode lays out every script's digits from zero to nine, in runs that may adjoin. */
 function digitValue(digit: string): number {
@@ -13,6 +15,7 @@ function digitValue(digit: string): number {
  * Null if it holds a raised, lowered or circled number: normalising would turn 3² into 32.
  */
 export function plainText(text: string): string | null {
+  if (ALREADY_PLAIN.test(text)) return text;
   const spelled = text.replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')}`);
   if (/\p{No}/u.test(spelled)) return null;
   return spelled
