@@ -66,7 +66,8 @@ export function ToggleRow({
   onChange,
   ...labels
 }: Labels & { value: boolean; onChange: (value: boolean) => void }) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const thumbColor = scheme === 'dark' ? colors.muted : colors.surface;
   return (
     <Stack style={styles.row}>
       <Pressable
@@ -83,8 +84,9 @@ export function ToggleRow({
         onValueChange={onChange}
         hitSlop={space.md}
         trackColor={{ false: colors.drawing, true: colors.ink }}
-        thumbColor={colors.surface}
-        {...{ activeThumbColor: colors.surface }}
+        thumbColor={thumbColor}
+        // react-native-web has its own name for the thumb's colour when on.
+        {...{ activeThumbColor: thumbColor }}
       />
     </Stack>
   );

@@ -75,7 +75,7 @@ describe('an odometer', () => {
     byCause({
       negative: ['-5'],
       'not-digits': ['45k', 'km 45', '4²', ','],
-      'not-whole': ['45,5', '1,234.567', '4500,000', '45,0000', '45,'],
+      'not-whole': ['45,5', '1,234.567', '4500,000', '4’5000', '45,0000', '45,'],
       'too-high': ['10,000,000'],
     }),
   )('%j is refused as %s', (text, cause) => {

@@ -49,7 +49,7 @@ export function Diagram({ tires, onPress }: Props) {
     const align = onLeft ? 'right' : undefined;
     // The padding lies over the tire, so the tire is part of the button.
     const beside = {
-      width: '50%' as const,
+      width: TIRE_CENTERS[position][0] === VEHICLE_WIDTH / 2 ? ('56%' as const) : ('50%' as const),
       paddingVertical: space.xs,
       [onLeft ? 'paddingRight' : 'paddingLeft']: (VEHICLE_WIDTH / 2) * scale + space.xs,
     };
