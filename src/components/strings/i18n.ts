@@ -2,10 +2,11 @@ import { createInstance } from 'i18next';
 
 import { general } from './en/general';
 import { measuring } from './en/measuring';
+import { methods } from './en/methods';
 import { records } from './en/records';
 import { verdicts } from './en/verdicts';
 
-const en = { translation: { ...general, ...verdicts, ...measuring, ...records } };
+const en = { translation: { ...general, ...verdicts, ...measuring, ...methods, ...records } };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
