@@ -34,6 +34,10 @@ test('a change of the winter flag starts a new series, even on a coin check', ()
   });
 });
 
+test('correcting a check also corrects its winter flag', () => {
+  expect(trend([0, 7], [10_000, 6, { winter: true }], [10_000, 6]).status).toBe('estimate');
+});
+
 test('correcting a check keeps its mark as replaced', () => {
   const { points } = trend([0, 8], [10_000, 9, { restart: true }], [10_000, 7], [20_000, 6]);
   expect(points.map(({ odometer }) => odometer)).toEqual([10_000, 20_000]);

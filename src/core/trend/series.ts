@@ -34,20 +34,26 @@ export function depthOfTire({ tire, advice }: TireAssessment, recommendedNm: Nm)
   return { ...depth, underLine: advice.worst === 'good' ? false : null };
 }
 
-/** The entries since this tire was fitted here. */
-export function currentTire(entries: readonly TrendEntry[]): TrendEntry[] {
+const isPoint = (entry: TrendEntry): entry is TrendPoint => entry.valueNm !== null;
+
+/** A later value at the same odometer replaces a check, apart from its mark as replaced or moved. */
+function withoutCorrected(entries: readonly TrendEntry[]): TrendEntry[] {
+  const lastAt = new Map(entries.filter(isPoint).map((point) => [point.odometer, point]));
+  return entries.flatMap((entry) => {
+    if (!isPoint(entry) || entry.odometer === null || lastAt.get(entry.odometer) === entry)
+      return entry;
+    return entry.restart ? { ...entry, valueNm: null, underLine: null } : [];
+  });
+}
+
+/** The entries that still count since this tire was fitted here. */
+export function currentTire(all: readonly TrendEntry[]): TrendEntry[] {
+  const entries = withoutCorrected(all);
   let start = 0;
   entries.forEach((entry, index) => {
     if (entry.restart || entry.winter !== entries[start]?.winter) start = index;
   });
   return entries.slice(start);
-}
-
-function withoutCorrected(entries: readonly TrendEntry[]): TrendPoint[] {
-  const points = entries.filter((entry): entry is TrendPoint => entry.valueNm !== null);
-  const lastAt = new Map<number | null, TrendPoint>();
-  for (const point of points) lastAt.set(point.odometer, point);
-  return points.filter((point) => point.odometer === null || lastAt.get(point.odometer) === point);
 }
 
 /**
@@ -59,7 +65,7 @@ export function seriesOf(entries: readonly TrendEntry[]) {
   let lowestNm = Infinity;
   let risen: TrendPoint | null = null;
   const isHigh = (point: TrendPoint) => point.valueNm > lowestNm + MAX_RISE_NM;
-  for (const point of withoutCorrected(entries)) {
+  for (const point of entries.filter(isPoint)) {
     if (risen && isHigh(point)) {
       points = [risen];
       lowestNm = risen.valueNm;
