@@ -3,11 +3,11 @@ import { useMemo, useState } from 'react';
 import type { Nm } from '../../core/depth/units';
 import { entryAt, type Draft, type Entry, type Slot } from '../../core/draft/draft';
 import { withEntry } from '../../core/draft/edits';
-import { slotAfter } from '../../core/draft/progress';
+import { isOpen, slotAfter } from '../../core/draft/progress';
 import { draftDate, readingAt, typedAt, vehicleBasis } from '../../core/draft/to-check';
 import { answersOf, hasValue } from '../../core/reading/reading';
 import { preferredCoin, type Method } from '../../core/settings';
-import type { CoinId } from '../../core/tables/coins';
+import { isCoin, type CoinId } from '../../core/tables/coins';
 import type { Remedy } from '../../core/verdict/doubt';
 import type { DraftProps } from '../draft/with-draft';
 import { useApp, useSettings } from '../state/app-context';
@@ -38,8 +38,7 @@ interface Options {
 }
 
 function toolFor(remedy: Remedy): Partial<Visit> {
-  const isMethod = remedy === 'bar' || remedy === 'gauge' || remedy === 'photo';
-  return isMethod ? { tab: remedy } : { tab: 'coin', coin: remedy };
+  return isCoin(remedy) ? { tab: 'coin', coin: remedy } : { tab: remedy };
 }
 
 /** Walks from groove to groove. One screen serves them all, so that the keyboard stays up. */
@@ -90,7 +89,7 @@ export function useMeasuring(
     // The store can be a key press ahead of the screen.
     const edited = drafts.of(vehicle.id) ?? draft;
     const typed = typedAt(edited, slot);
-    const blank = !entryAt(edited, slot).skipped && !readingAt(edited, slot, vehicle.type);
+    const blank = isOpen(edited, vehicle, slot);
     if (typed.status === 'read' && typed.confirm) return change({ tab: 'gauge', held: 'deep' });
     if (typed.status === 'refused' || blank) return change({ tab: 'gauge', held: 'unreadable' });
     const next = single ? undefined : slotAfter(edited, vehicle, slot);

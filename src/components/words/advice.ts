@@ -1,4 +1,5 @@
 import { fromMm } from '../../core/depth/units';
+import { isCoin } from '../../core/tables/coins';
 import type { Advice } from '../../core/verdict/advice';
 import type { Remedy } from '../../core/verdict/doubt';
 import type { Basis } from '../../core/verdict/lines';
@@ -48,7 +49,6 @@ export function lineCaveat(words: Words, advice: Advice, basis: Basis): string |
 }
 
 export function remedyLabel(words: Words, remedy: Remedy): string {
-  if (remedy === 'bar' || remedy === 'photo' || remedy === 'gauge')
-    return words.t(`measure.remedy.${remedy}`);
+  if (!isCoin(remedy)) return words.t(`measure.remedy.${remedy}`);
   return words.t('measure.remedy.test', { test: testName(words, remedy) });
 }

@@ -20,3 +20,5 @@ interface Coin extends Sourced {
 
 export const COINS: Record<CoinId, Coin> = table;
 export const COIN_IDS = Object.keys(table) as [CoinId, ...CoinId[]];
+
+export const isCoin = (id: string): id is CoinId => id in COINS;
